@@ -1,0 +1,16 @@
+import type {Boundary, LatLng} from '../geo/coordinates';
+import type {RegionCode} from '../regions';
+
+export interface Stand extends LatLng {
+  name: string;
+}
+
+export interface Ground {
+  recordKind: 'ground';
+  id: string;
+  updatedAt: number;
+  name: string;
+  region: RegionCode | null;
+  boundary: Boundary | null;
+  stands: Stand[];
+}
