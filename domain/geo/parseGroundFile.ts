@@ -1,0 +1,70 @@
+import {hasSignature} from './byteSignature';
+import {decodeText} from './ground-file/decodeText';
+import {extractKmlEntries} from './ground-file/extractKmlEntries';
+import {
+  GroundFileBuilder,
+  type GroundFile,
+} from './ground-file/GroundFileBuilder';
+import {readGeoJson} from './ground-file/readGeoJson';
+import {readGpx} from './ground-file/readGpx';
+import {KML_ROOT_TAGS, readKml} from './ground-file/readKml';
+import {getTagName, parseXml} from './ground-file/xml';
+import {GroundFileError, MAX_GROUND_FILE_BYTES} from './GroundFileError';
+
+export type {GroundFile};
+
+const ZIP_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];
+const REPLACEMENT_CHARACTER = '\ufffd';
+
+function readDocument(bytes: Uint8Array, builder: GroundFileBuilder): void {
+  const text = decodeText(bytes).trim();
+  if (text === '') {
+    throw new GroundFileError('emptyFile', 'document has no content');
+  }
+  if (/^(\{\s*["}]|\[\s*\{)/.test(text)) {
+    readGeoJson(text, builder);
+  } else if (text.startsWith('<')) {
+    const root = parseXml(text, ['gpx', ...KML_ROOT_TAGS]);
+    const readRoot = getTagName(root) === 'gpx' ? readGpx : readKml;
+    readRoot(root, builder);
+  } else {
+    throw new GroundFileError('unknownFormat', 'document is not JSON or XML');
+  }
+}
+
+/** Undecodable bytes in text that is not imported are harmless. */
+function assertNamesDecoded({stands}: GroundFile): void {
+  const standIndex = stands.findIndex(stand =>
+    stand.name?.includes(REPLACEMENT_CHARACTER),
+  );
+  if (standIndex !== -1) {
+    throw new GroundFileError(
+      'invalidEncoding',
+      `stands[${standIndex}].name is not valid in the declared encoding`,
+    );
+  }
+}
+
+/**
+ * Reads a GPX, GeoJSON, KML or KMZ file, recognised by its content. Each
+ * polygon, and each line with three distinct points, is a boundary; each point
+ * is a stand. Positions are WGS84, without altitude.
+ *
+ * @throws GroundFileError when the file is unreadable or exceeds a limit.
+ */
+export function parseGroundFile(bytes: Uint8Array): GroundFile {
+  if (bytes.length > MAX_GROUND_FILE_BYTES) {
+    throw new GroundFileError(
+      'tooLarge',
+      `file size ${bytes.length} exceeds MAX_GROUND_FILE_BYTES ${MAX_GROUND_FILE_BYTES}`,
+    );
+  }
+  const isZip = ZIP_SIGNATURES.some(signature =>
+    hasSignature(bytes, signature),
+  );
+  const documents = isZip ? extractKmlEntries(bytes) : [bytes];
+  const builder = new GroundFileBuilder();
+  documents.forEach(document => readDocument(document, builder));
+  assertNamesDecoded(builder.result);
+  return builder.result;
+}
