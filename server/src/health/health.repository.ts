@@ -1,0 +1,10 @@
+import {Injectable} from '@nestjs/common';
+import type {Queryable} from '../database/database.js';
+
+@Injectable()
+export class HealthRepository {
+  /** Reads a table, so that it also fails on a database without the schema. */
+  async ping(database: Queryable): Promise<void> {
+    await database.query('SELECT FROM sync_epoch');
+  }
+}
