@@ -1,0 +1,55 @@
+import type {AesGcmParameters, CryptoService} from '../../services/crypto';
+
+const KEY_BYTES = 32;
+
+async function runAesGcm(
+  operation: 'encrypt' | 'decrypt',
+  input: Uint8Array,
+  {key, nonce, associatedData}: AesGcmParameters,
+): Promise<Uint8Array> {
+  if (key.length !== KEY_BYTES) {
+    throw new RangeError(`key has ${key.length} bytes, expected ${KEY_BYTES}`);
+  }
+  const cryptoKey = await crypto.subtle.importKey(
+    'raw',
+    key as BufferSource,
+    'AES-GCM',
+    false,
+    [operation],
+  );
+  const algorithm = {
+    name: 'AES-GCM',
+    iv: nonce as BufferSource,
+    additionalData: associatedData as BufferSource,
+  };
+  return new Uint8Array(
+    await crypto.subtle[operation](algorithm, cryptoKey, input as BufferSource),
+  );
+}
+
+/** The real algorithms, on WebCrypto and WebAssembly. */
+export function createFakeCryptoService(): CryptoService {
+  return {
+    getRandomBytes: length => crypto.getRandomValues(new Uint8Array(length)),
+    encrypt: (plaintext, parameters) =>
+      runAesGcm('encrypt', plaintext, parameters),
+    decrypt: (ciphertext, parameters) =>
+      runAesGcm('decrypt', ciphertext, parameters),
+    hashSha256: async bytes =>
+      new Uint8Array(
+        await crypto.subtle.digest('SHA-256', bytes as BufferSource),
+      ),
+    async deriveKey(passphrase, {salt, memoryKib, passes, parallelism}) {
+      const {argon2id} = await import('hash-wasm');
+      return argon2id({
+        password: passphrase,
+        salt,
+        memorySize: memoryKib,
+        iterations: passes,
+        parallelism,
+        hashLength: KEY_BYTES,
+        outputType: 'binary',
+      });
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import type {Unsubscribe} from '../../services/subscription';
+
+export interface Emitter<Value> {
+  addListener(listener: (value: Value) => void): Unsubscribe;
+  emit(value: Value): void;
+  hasListeners(): boolean;
+}
+
+export function createEmitter<Value = void>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    addListener(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: value => [...listeners].forEach(listener => listener(value)),
+    hasListeners: () => listeners.size > 0,
+  };
+}
