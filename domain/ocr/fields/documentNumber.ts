@@ -1,0 +1,134 @@
+import type {DocumentType} from '../../documents/document';
+import {findDates} from '../page/dates';
+import {isNumberLabel, type LabelKind} from '../page/labels';
+import {findFirst, type Page} from '../page/page';
+import {
+  findOccurrences,
+  getValueTexts,
+  isFieldLabel,
+  type LabelOccurrence,
+} from '../page/values';
+import {findTitles} from './documentType';
+import {findPersonalNumber} from './personalNumber';
+
+/** The labels of each type's own number, in order of precedence. */
+const LABELS_BY_TYPE: Record<Exclude<DocumentType, 'idCard'>, LabelKind[]> = {
+  licence: ['licenceNumber', 'number', 'cardNumber'],
+  insurance: ['policyNumber', 'certificateNumber', 'number'],
+  federation: ['federationNumber', 'licenceNumber', 'cardNumber', 'number'],
+  groundPermit: ['permitNumber', 'cardNumber', 'number', 'memberNumber'],
+  weaponGuide: ['guideNumber', 'number'],
+  weaponLicence: ['weaponLicenceNumber', 'licenceNumber', 'number'],
+  hunterExam: ['certificateNumber', 'number'],
+  other: ['number', 'licenceNumber', 'cardNumber', 'policyNumber'],
+};
+
+const MAX_NUMBER_LENGTH = 40;
+const MIN_UNLABELLED_LENGTH = 6;
+/** A code with an optional series ("E 0826153") and digit groups ("074 558"). */
+const LEADING_IDENTIFIER =
+  /^[^A-Za-z\d]*((?:[A-Z]{1,3} )?[A-Za-z\d]+(?:(?:[./-]| ?[/-] ?(?=[A-Z]{0,3}\d)| (?=\d{2,}(?![,:\d])))[A-Za-z\d]+)*)/;
+const YEAR_OR_SEASON = /^(?:[A-Z]{1,3} )?20[1-4]\d(?: ?[/-] ?(?:20)?[1-4]\d)?$/;
+const STATUTE_NUMBER = /^\d{1,3}\/(?:19|20)\d\d$/;
+
+function maskDates(text: string): string {
+  return findDates(text).reduceRight(
+    (result, {start, end}) => `${result.slice(0, start)};#${result.slice(end)}`,
+    text,
+  );
+}
+
+function parseIdentifier(text: string): string | null {
+  const value = maskDates(text).replace(/^\W*(?:[29o] (?=\w{4})|es )/, '');
+  const identifier = LEADING_IDENTIFIER.exec(value.split(';#')[0])?.[1] ?? '';
+  const isIdentifier =
+    /\d.*\d/.test(identifier) &&
+    !/^(?:DNI|NI[EF]|CIF) |[a-z]{4}/.test(identifier) &&
+    !/^(?:,\d|\s?(?:€|eur|años))/i.test(value.split(identifier)[1]) &&
+    !YEAR_OR_SEASON.test(identifier) &&
+    identifier.length <= MAX_NUMBER_LENGTH;
+  return isIdentifier ? identifier : null;
+}
+
+function isPersonalNumber(identifier: string): boolean {
+  return /^(?:[\d.]{8,10}|[XYZ]-?\d{7})-?[A-Z]$/.test(identifier);
+}
+
+/** "Nº" after an unknown noun numbers that noun, unless the noun is the title. */
+function isOwnLabel(occurrence: LabelOccurrence): boolean {
+  const {block, label} = occurrence;
+  const prefix = block.text.slice(0, label.start);
+  return (
+    label.kind !== 'number' ||
+    /^\W*$|\d\w?\W*$/.test(prefix) ||
+    findTitles(prefix).length > 0 ||
+    (isFieldLabel(occurrence) && block.isCaption)
+  );
+}
+
+function readLabelledNumber(occurrence: LabelOccurrence): string | null {
+  const identifiers = getValueTexts(occurrence).map(parseIdentifier);
+  // Some licences are numbered with the holder's DNI.
+  return (
+    identifiers.find(value => value && !isPersonalNumber(value)) ??
+    identifiers[0] ??
+    null
+  );
+}
+
+/** Returns the longest code that follows "Nº", "número" or "licencia". */
+function findNearbyNumber(pages: Page[]): string | null {
+  const tokens = (['number', 'licenceNumber'] as const)
+    .flatMap(kind => findOccurrences(pages, kind))
+    .filter(isOwnLabel)
+    .flatMap(occurrence => {
+      const {block, label} = occurrence;
+      const next = block.labels.find(
+        other =>
+          other.start >= label.end &&
+          isNumberLabel(other) &&
+          other.kind !== 'number',
+      );
+      const suffix = block.text.slice(label.end, next?.start).slice(0, 60);
+      const isOpenLabel = label.start === 0 && !next && !/\d/.test(suffix);
+      const wholeLabel = {...label, end: block.text.length};
+      return isOpenLabel
+        ? getValueTexts({...occurrence, label: wholeLabel}).map(
+            text => parseIdentifier(text) ?? '',
+          )
+        : maskDates(suffix).match(/[A-Z\d][A-Z\d./-]*[A-Z\d]/gi) ?? [];
+    })
+    .filter(
+      token =>
+        token.length >= MIN_UNLABELLED_LENGTH &&
+        parseIdentifier(token) === token &&
+        !isPersonalNumber(token) &&
+        !STATUTE_NUMBER.test(token),
+    );
+  return tokens.sort((a, b) => b.length - a.length)[0] ?? null;
+}
+
+export function extractDocumentNumber(
+  pages: Page[],
+  type: DocumentType | null,
+): string | null {
+  const personalNumber = findPersonalNumber(
+    pages.flatMap(page => page.map(block => block.text)).join('\n'),
+  );
+  if (type === 'idCard') {
+    return personalNumber;
+  }
+  const findByLabel = (kind: LabelKind): string | null =>
+    findFirst(
+      findOccurrences(pages, kind).filter(isOwnLabel),
+      readLabelledNumber,
+    );
+  const canUseReference = type === 'groundPermit' || type === 'hunterExam';
+  return (
+    findFirst(LABELS_BY_TYPE[type ?? 'other'], findByLabel) ??
+    (canUseReference
+      ? findByLabel('referenceNumber')
+      : findNearbyNumber(pages)) ??
+    (type === 'weaponLicence' || type === null ? personalNumber : null)
+  );
+}

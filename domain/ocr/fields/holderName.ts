@@ -1,0 +1,130 @@
+import {isNameLabel, type LabelKind} from '../page/labels';
+import {findFirst, type Block, type Page} from '../page/page';
+import {
+  findOccurrences,
+  getValueBlocks,
+  getValueTexts,
+  isFieldLabel,
+  type LabelOccurrence,
+} from '../page/values';
+import {foldText} from '../page/words';
+import {formatProperName} from './capitalization';
+import {HONORIFIC, parseFullName, parseNamePart} from './personName';
+
+const SIGNATORY =
+  /\b(?:president[ea]?|secretari[oa]|director|directora|jef[ea]|fdo|firmado|representante|en calidad|como titular|titular del coto)\b/;
+const NAME_BEFORE_ID_NUMBER =
+  /((?:[A-ZÀ-Ý][A-Za-zÀ-ÿ-]+,? (?:(?:de|del|la|los|i|y) ){0,2}){2,6})\W{0,3}(?:(?:con|amb|co) )?(?:D\.?N\.?I|N\.?I\.?[FE])/;
+
+function findFields(pages: Page[], kind: LabelKind): LabelOccurrence[] {
+  return findOccurrences(pages, kind).filter(isFieldLabel);
+}
+
+function readFullName(occurrence: LabelOccurrence): string | null {
+  const isInverted = occurrence.label.kind === 'invertedName';
+  return findFirst(getValueTexts(occurrence), text =>
+    parseFullName(text, isInverted),
+  );
+}
+
+/** Reads "Nombre: …" under a section heading such as "Datos del asegurado". */
+function readSectionName({page, block}: LabelOccurrence): string | null {
+  const next: Block | undefined = page[page.indexOf(block) + 1];
+  const label = block.isCaption ? next?.labels[0] : undefined;
+  const isNameField =
+    label?.kind === 'fullName' || label?.kind === 'invertedName';
+  return isNameField ? readFullName({page, block: next, label}) : null;
+}
+
+function findLabelledName(pages: Page[], kind: LabelKind): string | null {
+  const occurrences =
+    kind === 'grantee' ? findOccurrences(pages, kind) : findFields(pages, kind);
+  return findFirst(
+    occurrences,
+    occurrence => readSectionName(occurrence) ?? readFullName(occurrence),
+  );
+}
+
+function readNamePart(occurrence: LabelOccurrence): string | null {
+  return findFirst(getValueTexts(occurrence), parseNamePart);
+}
+
+/** A DNI prints each surname on its own line under one label. */
+function readSurnames(occurrence: LabelOccurrence): string | null {
+  const {page, block} = occurrence;
+  const first = readNamePart(occurrence);
+  const firstBlock = getValueBlocks(page, block).find(
+    value => value.text === first,
+  );
+  if (!firstBlock || page[page.indexOf(block) + 1]?.labels.some(isNameLabel)) {
+    return first;
+  }
+  const next = firstBlock.box
+    ? getValueBlocks(page, firstBlock).pop()
+    : page[page.indexOf(firstBlock) + 1];
+  const second = next?.labels.length === 0 ? parseNamePart(next.text) : null;
+  return second === next?.text ? `${first} ${second}` : first;
+}
+
+function findSplitName(page: Page): string | null {
+  const givenName = findFirst(findFields([page], 'givenName'), readNamePart);
+  const secondSurname = findFirst(
+    findFields([page], 'secondSurname'),
+    readNamePart,
+  );
+  const surnames = findFirst(
+    findFields([page], 'surname'),
+    secondSurname ? readNamePart : readSurnames,
+  );
+  if (!givenName || !surnames || givenName === surnames) {
+    return null;
+  }
+  return formatProperName(
+    [givenName, surnames, secondSurname ?? ''].join(' ').trim(),
+  );
+}
+
+/** Finds a name after "D." or "Doña" that is not the name of the signatory. */
+function findNameAfterHonorific({text}: Block): string | null {
+  const [, ...parts] = text.split(HONORIFIC);
+  const preceding = text.split(HONORIFIC);
+  return findFirst([...parts.keys()], index => {
+    const context = preceding[index].slice(-25) + parts[index].slice(0, 90);
+    return SIGNATORY.test(foldText(context))
+      ? null
+      : parseFullName(parts[index]);
+  });
+}
+
+function findNameBeforeIdNumber({text}: Block): string | null {
+  const match = NAME_BEFORE_ID_NUMBER.exec(text);
+  return match && parseFullName(match[1]);
+}
+
+/** A card may print the name with no label, next to the holder's DNI. */
+function findUnlabelledName(page: Page): string | null {
+  const index = page.findIndex(block =>
+    /\b(?:\d{8}|[XYZ]\d{7})-?[A-Z]\b/.test(block.text),
+  );
+  const neighbors = index < 0 ? [] : [page[index - 1], page[index + 1]];
+  return findFirst(neighbors, block =>
+    block?.labels.length === 0 && !/\d/.test(block.text)
+      ? parseFullName(block.text)
+      : null,
+  );
+}
+
+export function extractHolderName(pages: Page[]): string | null {
+  const blocks = pages.flat();
+  const findByLabel = (...kinds: LabelKind[]): string | null =>
+    findFirst(kinds, kind => findLabelledName(pages, kind));
+  return (
+    findByLabel('hunter', 'fullName', 'invertedName') ??
+    findFirst(pages, findSplitName) ??
+    findByLabel('grantee', 'holder', 'givenName') ??
+    findFirst(blocks, findNameAfterHonorific) ??
+    findByLabel('policyholder') ??
+    findFirst(blocks, findNameBeforeIdNumber) ??
+    findFirst(pages, findUnlabelledName)
+  );
+}

@@ -1,0 +1,108 @@
+import {findLabels} from '../page/labels';
+import {foldText, splitWords} from '../page/words';
+import {GIVEN_NAMES, NON_PERSON_WORDS} from '../vocabulary/names';
+import {formatProperName, isParticle} from './capitalization';
+
+const givenNames = new Set(GIVEN_NAMES.join(' ').split(' '));
+const nonPersonWords = new Set(NON_PERSON_WORDS.join(' ').split(' '));
+
+const HONORIFIC_SOURCE =
+  '(?:D\\.? ?[ªº°*?%a2]\\.?|D\\.|D(?= ?/)|D[ñn]a\\.?|DÑA\\.?|Do[ñn]a|DOÑA|Don|DON|Sra?\\.|SRA?\\.)';
+export const HONORIFIC = new RegExp(
+  `(?:^|[ :])${HONORIFIC_SOURCE}(?: ?/ ?${HONORIFIC_SOURCE})?:? `,
+);
+const NAME_WORD =
+  /^(?:[A-ZÀ-Ý]|[dl]['’])[A-Za-zÀ-ÿ'’·-]+$|^M\.?[ªº*]$|^[A-Z]\.$/;
+const MAX_NAME_WORD_COUNT = 8;
+
+function isGivenName(word: string): boolean {
+  return givenNames.has(foldText(word));
+}
+
+/** Cuts `text` at the first label that is not also a possible surname. */
+function cutAtLabel(text: string): string {
+  const label = findLabels(text).find(
+    ({kind, start, end}) =>
+      start === 0 ||
+      kind === 'otherNumber' ||
+      /^\W*(?::|[A-Z]?\d)/.test(text.slice(end)),
+  );
+  const isSurname = label?.kind === 'address' && !text.includes(':');
+  return isSurname || /^coto$/i.test(text.slice(label?.start, label?.end))
+    ? text
+    : text.slice(0, label?.start);
+}
+
+/** Returns the capitalized words and particles with which `text` starts. */
+function takeNameWords(text: string): string[] {
+  const tokens = text.trim().replace(/ ¡ /g, ' i ').split(' ');
+  const words: string[] = [];
+  for (const token of tokens) {
+    const word = token.replace(/(..)[.;:)]$/, '$1');
+    if (!NAME_WORD.test(word) && !isParticle(word)) {
+      break;
+    }
+    words.push(word);
+    if (word !== token) {
+      break;
+    }
+  }
+  while (words.length > 0 && isParticle(words[words.length - 1])) {
+    words.pop();
+  }
+  return words;
+}
+
+function countNameWords(words: string[]): number {
+  return words.filter(word => !isParticle(word)).length;
+}
+
+/** Moves the leading surnames, with their particles, after the given name. */
+function moveSurnamesLast(words: string[]): string[] {
+  const surnameCount = Math.min(2, countNameWords(words) - 1);
+  const index = words.findIndex(
+    (_, position) => countNameWords(words.slice(0, position)) === surnameCount,
+  );
+  return [...words.slice(index), ...words.slice(0, index)];
+}
+
+function splitNameParts(text: string): string[][] {
+  const value = ` ${text.replace(/^(?:\/a\b)?[^A-Za-zÀ-ÿ]*/, '')}`;
+  const honorific = HONORIFIC.exec(value);
+  const name = value.slice(honorific?.index === 0 ? honorific[0].length : 1);
+  const [first, second = ''] = cutAtLabel(name).split(',');
+  const words = takeNameWords(first);
+  const isComplete = words.length === first.trim().split(' ').length;
+  const parts = [words, isComplete ? takeNameWords(second) : []];
+  const isPerson =
+    words.length <= MAX_NAME_WORD_COUNT &&
+    !splitWords(words.join(' ')).some(word => nonPersonWords.has(word.text));
+  return isPerson ? parts : [[], []];
+}
+
+/** Reads a given name or surnames from the start of `text`. */
+export function parseNamePart(text: string): string | null {
+  const [words] = splitNameParts(text);
+  return words.length > 0 && !/^ESP$/.test(words[0]) ? words.join(' ') : null;
+}
+
+/** Reads a full name from the start of `text`, and puts the given name first. */
+export function parseFullName(text: string, isInverted = false): string | null {
+  const [words, afterComma] = splitNameParts(text);
+  const wordCount = countNameWords(words);
+  if (wordCount > 0 && wordCount <= 2 && afterComma.length > 0) {
+    return formatProperName([...afterComma, ...words].join(' '));
+  }
+  if (wordCount < 2) {
+    return null;
+  }
+  if (afterComma.some(isGivenName) && !isGivenName(words[0])) {
+    return formatProperName([...afterComma, ...words].join(' '));
+  }
+  const startsWithSurname =
+    !isGivenName(words[0]) &&
+    (isInverted || (wordCount > 2 && isGivenName(words[words.length - 1])));
+  return formatProperName(
+    (startsWithSurname ? moveSurnamesLast(words) : words).join(' '),
+  );
+}

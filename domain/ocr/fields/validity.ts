@@ -1,0 +1,142 @@
+import {differenceInCalendarDays, parseISO} from 'date-fns';
+import type {DocumentType} from '../../documents/document';
+import {findFirst, type Page} from '../page/page';
+import {createPhraseFinder} from '../page/phrases';
+import {PERMANENCE_TERMS} from '../vocabulary/documentTypes';
+import {classifyDates, type ClassifiedDate, type DateRole} from './dateRoles';
+
+interface Validity {
+  issueDate: string | null;
+  expiryDate: string | null;
+  isPermanent: boolean;
+}
+
+// In order of precedence.
+const ISSUE_ROLES: DateRole[] = ['issue', 'start', 'from', 'date', 'huntDay'];
+const EXPIRY_ROLES: DateRole[] = ['expiry', 'until', 'huntDay', 'validity'];
+
+const NON_EXPIRING_TYPES: (DocumentType | null)[] = [
+  'weaponGuide',
+  'hunterExam',
+];
+const DAYS_PER_YEAR = 365.25;
+const MIN_UNLABELLED_TERM_DAYS = 28;
+/** Longer than a ten-year DNI, and shorter than the minimum age of a hunter. */
+const MAX_TERM_DAYS = 11 * DAYS_PER_YEAR;
+/** An earlier date with no label and no companion may be a birth date. */
+const MIN_LONE_ISSUE_DATE = '2015-01-01';
+const MIN_EXPIRY_DATE = '2010-01-01';
+
+const findPermanenceTerms = createPhraseFinder(PERMANENCE_TERMS);
+
+function countDays(start: string, end: string): number {
+  return differenceInCalendarDays(parseISO(end), parseISO(start));
+}
+
+function getValues(dates: ClassifiedDate[], ...roles: DateRole[]): string[] {
+  const matches = dates.filter(date => roles.includes(date.role));
+  return [...new Set(matches.map(date => date.value))];
+}
+
+/** Returns the candidates of the best role; several mean a contradiction. */
+function getExpiryCandidates(dates: ClassifiedDate[]): string[] | null {
+  // Line order can pair a label with its neighbor's value, an earlier date.
+  const reliableDates = dates.filter(
+    date => !date.isSequential || dates.every(({value}) => value <= date.value),
+  );
+  return findFirst(EXPIRY_ROLES, role => {
+    const values = getValues(reliableDates, role);
+    return values.length > 0 ? values : null;
+  });
+}
+
+function isWholeYearTerm(start: string, end: string): boolean {
+  const days = countDays(start, end);
+  const years = Math.round(days / DAYS_PER_YEAR);
+  return years > 0 && Math.abs(days - years * DAYS_PER_YEAR) <= 2;
+}
+
+/**
+ * Without a label, the latest date is the expiry date, provided that an
+ * earlier date makes a plausible term with it.
+ */
+function inferExpiryDate(dates: ClassifiedDate[]): string | null {
+  const latest = getValues(dates, 'bare', 'unknown').sort().pop();
+  if (!latest) {
+    return null;
+  }
+  const bareValues = getValues(dates, 'bare');
+  const hasTerm = getValues(dates, 'bare', 'unknown', ...ISSUE_ROLES).some(
+    start =>
+      countDays(start, latest) <= MAX_TERM_DAYS &&
+      (isWholeYearTerm(start, latest) ||
+        (bareValues.includes(start) &&
+          bareValues.includes(latest) &&
+          countDays(start, latest) >= MIN_UNLABELLED_TERM_DAYS)),
+  );
+  return hasTerm ? latest : null;
+}
+
+/** Without a label, the earliest date that is not a birth date is the issue date. */
+function inferIssueDate(
+  dates: ClassifiedDate[],
+  expiryDate: string | null,
+): string | null {
+  const bareValues = getValues(dates, 'bare').sort();
+  if (!expiryDate) {
+    return bareValues.find(value => value >= MIN_LONE_ISSUE_DATE) ?? null;
+  }
+  const candidates = getValues(dates, 'bare', 'unknown')
+    .filter(value => value < expiryDate)
+    .filter(value => countDays(value, expiryDate) <= MAX_TERM_DAYS)
+    .sort();
+  return (
+    candidates.find(value => isWholeYearTerm(value, expiryDate)) ??
+    candidates.find(value => bareValues.includes(value)) ??
+    null
+  );
+}
+
+function isPlausibleExpiry(
+  expiryDate: string,
+  issueDate: string | null,
+  type: DocumentType | null,
+): boolean {
+  const days = issueDate ? countDays(issueDate, expiryDate) : 0;
+  return (
+    expiryDate >= MIN_EXPIRY_DATE &&
+    days >= 0 &&
+    (days <= MAX_TERM_DAYS || type === 'idCard')
+  );
+}
+
+function saysPermanent(pages: Page[]): boolean {
+  return pages
+    .flat()
+    .flatMap(block => findPermanenceTerms(block.text))
+    .some(term => term.kind === 'permanent');
+}
+
+export function extractValidity(
+  pages: Page[],
+  type: DocumentType | null,
+): Validity {
+  const datesByPage = pages.map(page => classifyDates(page, type));
+  const dates = datesByPage.flat();
+  const issueDate = findFirst(ISSUE_ROLES, role => getValues(dates, role)[0]);
+  const canExpire = !NON_EXPIRING_TYPES.includes(type);
+  const candidates = canExpire
+    ? findFirst(datesByPage, getExpiryCandidates)
+    : [];
+  const isPermanent = !candidates?.length && saysPermanent(pages);
+  const canInfer = !candidates && !isPermanent && type !== 'other';
+  const labelledExpiry = candidates?.length === 1 ? candidates[0] : null;
+  const expiry = canInfer ? inferExpiryDate(dates) : labelledExpiry;
+  const expiryDate =
+    expiry && isPlausibleExpiry(expiry, issueDate, type) ? expiry : null;
+  return {
+    issueDate: issueDate ?? inferIssueDate(dates, expiryDate),
+    expiryDate,
+    isPermanent,
+  };
+}

@@ -1,0 +1,98 @@
+import {
+  DATE_LABELS,
+  NAME_LABELS,
+  NUMBER_LABELS,
+  TEXT_LABELS,
+} from '../vocabulary/labels';
+import {createPhraseFinder, type Phrase} from './phrases';
+import {countWords} from './words';
+
+const LABELS = {
+  ...DATE_LABELS,
+  ...NAME_LABELS,
+  ...NUMBER_LABELS,
+  ...TEXT_LABELS,
+};
+
+export type LabelKind = keyof typeof LABELS;
+export type Label = Phrase<LabelKind>;
+
+const findLabelPhrases = createPhraseFinder<LabelKind>(LABELS);
+
+/** Adjacent labels that read as one: first kind, second kind, resulting kind. */
+const COMPOUNDS: [LabelKind, LabelKind, LabelKind][] = [
+  ['validity', 'until', 'expiry'],
+  ['validity', 'expiry', 'expiry'],
+  ['expiry', 'validity', 'expiry'],
+  ['validity', 'from', 'start'],
+  ['start', 'from', 'start'],
+  ['start', 'validity', 'start'],
+  ['givenName', 'hunter', 'hunter'],
+  ['givenName', 'holder', 'holder'],
+  ['fullName', 'hunter', 'hunter'],
+  ['fullName', 'holder', 'holder'],
+  ['invertedName', 'holder', 'invertedName'],
+  ['invertedName', 'hunter', 'invertedName'],
+  ['policyholder', 'hunter', 'hunter'],
+];
+
+export function isDateLabel(label: Label): boolean {
+  return label.kind in DATE_LABELS;
+}
+
+export function isNameLabel(label: Label): boolean {
+  return label.kind in NAME_LABELS;
+}
+
+export function isNumberLabel(label: Label): boolean {
+  return label.kind in NUMBER_LABELS;
+}
+
+function getCompoundKind(
+  first: Label,
+  second: Label,
+  separator: string,
+): LabelKind | undefined {
+  if (
+    first.kind === second.kind ||
+    (first.kind === 'date' && isDateLabel(second)) ||
+    (first.kind === 'number' && isNumberLabel(second))
+  ) {
+    return second.kind;
+  }
+  // "Caducidad de la licencia" and "Licencia nº" keep their first meaning.
+  const isQualified = isDateLabel(first) && /\bd/i.test(separator);
+  if (isNumberLabel(second) && isQualified) {
+    return first.kind;
+  }
+  if (second.kind === 'number' && isNumberLabel(first)) {
+    return first.kind;
+  }
+  return COMPOUNDS.find(
+    ([firstKind, secondKind]) =>
+      firstKind === first.kind && secondKind === second.kind,
+  )?.[2];
+}
+
+/** Finds the labels of `text`. A compound or bilingual label counts as one. */
+export function findLabels(text: string): Label[] {
+  // Right to left, so that "Nº" joins the noun after it before the one before.
+  return findLabelPhrases(text).reduceRight<Label[]>((labels, label) => {
+    const next: Label | undefined = labels[0];
+    const separator = text.slice(label.end, next?.start);
+    const isAdjacent = next && countWords(separator) === 0;
+    const kind = isAdjacent && getCompoundKind(label, next, separator);
+    return kind
+      ? [{kind, start: label.start, end: next.end}, ...labels.slice(1)]
+      : [label, ...labels];
+  }, []);
+}
+
+/** True when `text` consists of labels and holds no value. */
+export function hasOnlyLabels(text: string, labels: Label[]): boolean {
+  const labelWordCount = labels.reduce(
+    (sum, label) => sum + countWords(text.slice(label.start, label.end)),
+    0,
+  );
+  return labels.length > 0 && labelWordCount >= countWords(text);
+}

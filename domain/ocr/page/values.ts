@@ -1,0 +1,75 @@
+import type {Label, LabelKind} from './labels';
+import {
+  getCaptionRun,
+  getColumnNeighbors,
+  getRowNeighbor,
+  startsWithLabel,
+  type Block,
+  type Page,
+} from './page';
+import {countWords} from './words';
+
+export interface LabelOccurrence {
+  page: Page;
+  block: Block;
+  label: Label;
+}
+
+export function findOccurrences(
+  pages: Page[],
+  kind: LabelKind,
+): LabelOccurrence[] {
+  return pages.flatMap(page =>
+    page.flatMap(block =>
+      block.labels
+        .filter(label => label.kind === kind)
+        .map(label => ({page, block, label})),
+    ),
+  );
+}
+
+/** True when the label heads a field, rather than being a word of a sentence. */
+export function isFieldLabel({block, label}: LabelOccurrence): boolean {
+  const prefix = block.text.slice(0, label.start);
+  return (
+    block.isCaption ||
+    /^(?:\W|\d|datos del?|dades del?)*$|\d[A-Z]?\W*$|\/ ?$/i.test(prefix) ||
+    /^[^\w,]{0,3}:/.test(block.text.slice(label.end))
+  );
+}
+
+function getSequentialValueBlocks(page: Page, block: Block): Block[] {
+  if (!block.isCaption) {
+    return page.slice(page.indexOf(block) + 1).slice(0, 1);
+  }
+  const {captions, values} = getCaptionRun(page, block);
+  // Surplus captions are headings, and those precede the table.
+  const surplus = Math.max(0, captions.length - values.length);
+  const aligned = values[captions.indexOf(block) - surplus];
+  const others = values
+    .slice(0, captions.length)
+    .filter(value => value !== aligned);
+  return aligned ? [aligned, ...others] : [];
+}
+
+/** Returns the blocks that may hold the value of the label that ends `block`. */
+export function getValueBlocks(page: Page, block: Block): Block[] {
+  if (!block.box) {
+    return getSequentialValueBlocks(page, block);
+  }
+  const right = getRowNeighbor(page, block, 1);
+  const below = getColumnNeighbors(page, block, 1);
+  return right && !(right.isCaption && startsWithLabel(right))
+    ? [right, ...below]
+    : below;
+}
+
+/** Returns the texts that may start with the label's value, likeliest first. */
+export function getValueTexts({page, block, label}: LabelOccurrence): string[] {
+  const suffix = block.text.slice(label.end);
+  const hasInlineValue =
+    !block.isCaption && countWords(suffix.replace(/\(.*?\)/g, '')) > 0;
+  return hasInlineValue
+    ? [suffix]
+    : getValueBlocks(page, block).map(value => value.text);
+}

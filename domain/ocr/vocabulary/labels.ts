@@ -1,0 +1,172 @@
+// Each string is a comma-separated list of phrases. Within a kind, the order is
+// Spanish, Catalan, Galician, Basque, English. Case, accents, punctuation and
+// articles are ignored, and the longest phrase wins.
+
+export const DATE_LABELS = {
+  issue: [
+    'expedición, expedida, expedido, expide, exp, emisión, emitida, emitido',
+    'concesión, concedida, concedido, otorgada, fecha de firma, firmado, firmada',
+    'lugar y fecha, fecha de resolución, fecha del certificado',
+    'expedició, emissió, emesa, emès, expedit, signat, asinado',
+    'emate data, emate eguna, jaulkipen data, jaulkitze data, igorpen data',
+    'date of issue, issue date, issued',
+  ],
+  start: [
+    'efecto, efectos, inicio, comienzo, comienza, entrada en vigor, entra en vigor',
+    'efecte, inici, comezo, hasiera, hasiera data, noiztik, valid from',
+  ],
+  from: ['desde, a partir, des, dende'],
+  expiry: [
+    'caducidad, caduca, caducará, cad, vencimiento, vence, vencerá, vto, vcto, venc',
+    'expira, expiración, fin, final, finaliza, finalizan, finalización, término',
+    'termina, terminación, extinción, límite de validez, próxima renovación',
+    'renovar antes, renovación antes, último día de validez',
+    'caducitat, venciment, fi, finalitza, caducidade, vencemento, remate, remata',
+    'iraungitze, iraungitze data, iraungipen data, amaiera, amaiera data',
+    'bukaera data, muga eguna, noiz arte, expiry, expiry date, date of expiry',
+    'valid until',
+  ],
+  until: ['hasta, fins, fins al, fins a, ata'],
+  validity: [
+    'validez, válida, válido, val, vigencia, vigente, vigor, periodo, duración',
+    'cobertura, validesa, vàlid, vigent, període, durada, validade, vixencia, vixente',
+    'balioa, balio epea, baliozkotasuna, indarraldia, iraupena, validity',
+  ],
+  huntDay: [
+    'válido solo el día, válido el día, válido para el día, válido únicamente el día',
+    'día de caza, días de caza, fecha de caza, fecha de la cacería, día de la cacería',
+    'fecha de la montería, fecha de la batida, jornada, día autorizado',
+    'días autorizados, fechas autorizadas, dia de caça, ehiza eguna',
+  ],
+  ignoredDate: [
+    'nacimiento, nacido, nacida, nac, nacim, naixement, nascut, nascuda, nacemento',
+    'jaiotze data, jaiotza data, jaioteguna, birth, date of birth',
+    'pago, pagado, pagada, pagar, abono, abonada, abonado, ingreso, ingresar, cargo',
+    'cobro, devengo, liquidación, autoliquidación, fecha valor, operación',
+    'pagament, pagat, ingrés, pagamento, ordainketa, ordainketa data',
+    'vencimiento del pago, vencimiento del recibo, caducidad del pago',
+    'próximo recibo, segundo recibo, fecha del recibo, carta de pago válida hasta',
+    'impreso, impresa, impresión, generado, generada, descarga, descargado, consulta',
+    'imprès, impressió, inprimatze data, copia, verificable, csv válido hasta',
+    'ley, decreto, orden, resolución, reglamento, convenio, publicado, publicada',
+    'llei, decret, ordre, lei, orde, legea, boe, boja, docm, bocyl, dogc, dog, doe',
+    'examen, prueba, pruebas, celebrado, celebrada, celebradas, convocatoria',
+    'prova, proves, proba, probas, azterketa data, sorteo, solicitud, aprobado',
+    'revista, revisión, visado, reconocimiento, inscrita, inscripción, alta',
+    'antigüedad, residente, socio desde, federado desde, cliente desde',
+    'primera expedición, veda, periodo hábil, época hábil, temporada hábil',
+    'vacuna, vacunación, revacunación, dni válido hasta, caducidad del dni',
+    'validez del dni, devolver, devolución, plazo',
+  ],
+  date: ['fecha, fechas, f, fec, data, date'],
+};
+
+export const NAME_LABELS = {
+  hunter: [
+    'asegurado, asegurada, asegurado a, persona asegurada, tomador y asegurado',
+    'cazador, cazadora, cazador a, cazador autorizado, autorizado, autorizada',
+    'persona autorizada, socio, socia, socio a, invitado, invitada, deportista',
+    'federado, federada, federado a, titular del permiso, titular de la licencia',
+    'titular de la tarjeta, titular de la autorización, adjudicatario',
+    'assegurat, assegurada, caçador, soci, esportista, federat',
+    'ehiztaria, aseguratua, bazkidea, insured',
+  ],
+  holder: [
+    'titular, persona titular, propietario, propietaria, interesado, interesada',
+    'solicitante, sujeto pasivo, contribuyente, declarante, aspirante, alumno',
+    'propietari, titularra, holder',
+  ],
+  fullName: [
+    'nombre y apellidos, nombre completo, nom i cognoms, nome e apelidos',
+    'izen abizenak, izena eta abizenak, izen deiturak',
+  ],
+  invertedName: [
+    'apellidos y nombre, apellidos y nombre o razón social, cognoms i nom',
+    'apelidos e nome, abizenak eta izena, abizen izenak',
+  ],
+  givenName: ['nombre, nom, nome, izena, name, given names'],
+  surname: [
+    'apellidos, apellido, primer apellido, 1er apellido, 1 apellido, apellido 1',
+    'cognoms, primer cognom, apelidos, primeiro apelido, abizenak, deiturak',
+    'surname, surnames',
+  ],
+  secondSurname: [
+    'segundo apellido, 2 apellido, apellido 2, segon cognom, segundo apelido',
+  ],
+  grantee: [
+    'a favor, a nombre, autoriza a, concede a, otorga a, expedida a, expedido a',
+    'certifica que, certifico que, certificamos que, constar que, acredita que',
+    'acredita a, autorizo a, autorízase a, autoritza a, concedeix a',
+  ],
+  policyholder: [
+    'tomador, tomadora, tomador del seguro, prenedor, contratante',
+  ],
+};
+
+export const NUMBER_LABELS = {
+  licenceNumber: [
+    'licencia, licencia de caza, lic, identificador de licencia, código de licencia',
+    'licencia interautonómica, licencia interautonómica de caza',
+    'llicència, llicència de caça, licenza, licenza de caza, lizentzia',
+    'ehiza lizentzia',
+  ],
+  weaponLicenceNumber: ['licencia de armas, permiso de armas'],
+  policyNumber: [
+    'póliza, póliza de seguro, póliza colectiva, contrato, pòlissa, poliza, policy',
+  ],
+  federationNumber: [
+    'licencia federativa, tarjeta federativa, número de federado, federado número',
+    'llicència federativa, targeta federativa, número de federat, licenza federativa',
+  ],
+  cardNumber: ['tarjeta, carné, carnet, targeta, tarxeta, txartela, txartel'],
+  memberNumber: [
+    'número de socio, socio número, número de soci, bazkide número',
+  ],
+  permitNumber: [
+    'permiso, permiso de caza, autorización, autorización de caza, pase',
+    'permís, permís de caça, autorització, baimena, baimen',
+  ],
+  guideNumber: ['guía, guía de pertenencia'],
+  certificateNumber: [
+    'certificado, diploma, registro, certificat, registre, rexistro, ziurtagiria',
+  ],
+  referenceNumber: [
+    'expediente, referencia, ref, justificante, expedient, espedientea',
+  ],
+  otherNumber: [
+    'dni, nif, nie, cif, nir, nan, ifz, documento de identidad, pasaporte',
+    'soporte, soport, idesp, can, equipo, serie, fabricación, número del arma',
+    'recibo, rebut, teléfono, tel, telf, fax, cuenta, iban, nrc, csv, modelo',
+    'código seguro de verificación, matrícula, coto, acotado, vedat, tecor',
+    'precinto, puesto, microchip, chip, registro mercantil, colegiado, cp',
+  ],
+  number: ['número, serie y número, identificador, código, codi, number'],
+};
+
+export const TEXT_LABELS = {
+  insurer: [
+    'aseguradora, entidad aseguradora, compañía aseguradora, asegurador, compañía',
+    'asseguradora, companyia',
+  ],
+  authority: [
+    'expedida por, expedido por, emitida por, emitido por, órgano emisor, emisor',
+    'organismo, organismo emisor, entidad emisora, autoridad, órgano expedidor',
+    'autoridad expedidora, authority',
+  ],
+  groundHolder: [
+    'titular del coto, titular cinegético, titular del aprovechamiento',
+    'entidad titular, titular del acotado, titular do tecor, arrendatario',
+  ],
+  address: [
+    'domicilio, dirección postal, calle, avda, avenida, plaza, localidad, población',
+    'lugar de nacimiento, natural, vecino, vecina, domicili, adreça, enderezo, helbidea',
+  ],
+  otherText: [
+    'clase, tipo, categoría, modalidad, importe, prima, total, sexo, nacionalidad',
+    'provincia, municipio, término municipal, club, temporada, especie, especies',
+    'cupo, marca, calibre, arma, firma, concepto, observaciones, ámbito, resultado',
+    'calificación, mediador, agente, presidente, secretario, fdo, hijo a, raza',
+    'nombre del coto, nombre del animal, nombre del padre, forma de pago',
+    'classe, tipus, modalitat, import, modalidade, mota, sex, nationality',
+  ],
+};
