@@ -1,0 +1,27 @@
+import {Platform} from 'react-native';
+import Biometrics from 'react-native-biometrics';
+import type {BiometricsService} from '../../services/device';
+
+/** Android 11. Below it the library ignores `allowDeviceCredentials`. */
+const MIN_ANDROID_API_LEVEL = 30;
+
+const authenticator = new Biometrics({allowDeviceCredentials: true});
+
+export const biometrics: BiometricsService = {
+  async getAvailability() {
+    if (Platform.OS === 'android' && Platform.Version < MIN_ANDROID_API_LEVEL) {
+      return 'unsupported';
+    }
+    const {available} = await authenticator.isSensorAvailable();
+    return available ? 'available' : 'noPasscode';
+  },
+
+  // A lockout, or a cancellation by the system, rejects.
+  authenticate: promptMessage =>
+    authenticator
+      .simplePrompt({promptMessage, fallbackPromptMessage: 'Usar el código'})
+      .then(
+        result => result.success,
+        () => false,
+      ),
+};
