@@ -11,7 +11,7 @@ import {
 } from './biometrics';
 import {createFakeCameraService, type FakeCameraService} from './camera';
 import {createFakeClock, type FakeClock} from './clock';
-import {createFakeCryptoService} from './crypto';
+import {createFakeCryptoService, type FakeCryptoService} from './crypto';
 import {createFakeDialogService, type FakeDialogService} from './dialogs';
 import {FakeDatePicker} from './FakeDatePicker';
 import {FakeMapView} from './FakeMapView';
@@ -57,6 +57,7 @@ export interface FakeServices extends Services {
   biometrics: FakeBiometricsService;
   camera: FakeCameraService;
   clock: FakeClock;
+  crypto: FakeCryptoService;
   dialogs: FakeDialogService;
   fileSystem: FakeFileSystem;
   httpClient: FakeHttpClient;

@@ -2,6 +2,11 @@ import type {AesGcmParameters, CryptoService} from '../../services/crypto';
 
 const KEY_BYTES = 32;
 
+export interface FakeCryptoService extends CryptoService {
+  /** AES-GCM calls in progress. They finish on another thread. */
+  pendingCount: number;
+}
+
 async function runAesGcm(
   operation: 'encrypt' | 'decrypt',
   input: Uint8Array,
@@ -28,13 +33,21 @@ async function runAesGcm(
 }
 
 /** The real algorithms, on WebCrypto and WebAssembly. */
-export function createFakeCryptoService(): CryptoService {
-  return {
+export function createFakeCryptoService(): FakeCryptoService {
+  function countPending(result: Promise<Uint8Array>): Promise<Uint8Array> {
+    service.pendingCount += 1;
+    return result.finally(() => {
+      service.pendingCount -= 1;
+    });
+  }
+
+  const service: FakeCryptoService = {
+    pendingCount: 0,
     getRandomBytes: length => crypto.getRandomValues(new Uint8Array(length)),
     encrypt: (plaintext, parameters) =>
-      runAesGcm('encrypt', plaintext, parameters),
+      countPending(runAesGcm('encrypt', plaintext, parameters)),
     decrypt: (ciphertext, parameters) =>
-      runAesGcm('decrypt', ciphertext, parameters),
+      countPending(runAesGcm('decrypt', ciphertext, parameters)),
     hashSha256: async bytes =>
       new Uint8Array(
         await crypto.subtle.digest('SHA-256', bytes as BufferSource),
@@ -52,4 +65,5 @@ export function createFakeCryptoService(): CryptoService {
       });
     },
   };
+  return service;
 }
