@@ -1,0 +1,61 @@
+import {lightFormat} from 'date-fns/lightFormat';
+import {createRoot} from 'react-dom/client';
+import {registerApp} from '../../views/app/registerApp';
+import {drawCameraSample} from '../samples/cameraSamples';
+import {encodeJpeg} from '../samples/canvas';
+import {saveSampleRecords} from '../samples/saveSampleRecords';
+import {READY_EVENT} from './controls';
+import {NavigationHost} from './navigation/NavigationHost';
+import {saveCameraFile} from './services/cameraFile';
+import {createPreviewServices} from './services/createPreviewServices';
+import {loadSettings} from './settings';
+
+export async function startApp(container: HTMLElement): Promise<void> {
+  const settings = loadSettings();
+  const services = createPreviewServices(settings);
+  const {appState, clock, navigation} = services;
+
+  const {pendingRecords} = settings.get();
+  if (pendingRecords.length > 0) {
+    settings.update({pendingRecords: []});
+    await saveSampleRecords(services, pendingRecords);
+  }
+
+  const {store} = registerApp(services);
+  createRoot(container).render(
+    <NavigationHost
+      navigation={navigation}
+      statusBarTime={lightFormat(clock.now(), 'H:mm')}
+    />,
+  );
+
+  // The capture phase, because react-native-web's text fields stop the event.
+  document.addEventListener(
+    'keydown',
+    ({key}) => {
+      if (key === 'Escape' && !document.querySelector('dialog[open]')) {
+        navigation.pressBack();
+      }
+    },
+    {capture: true},
+  );
+
+  window.morral = {
+    services,
+    store,
+    settings,
+    updateSettings(changes) {
+      settings.update(changes);
+      appState.setStatus('active');
+    },
+    async setCameraFile(bytes) {
+      await saveCameraFile(bytes);
+      settings.update({cameraSubject: 'file'});
+    },
+    async getSampleJpeg(subject) {
+      const {bytes} = await encodeJpeg(await drawCameraSample(subject), 90);
+      return bytes;
+    },
+  };
+  window.parent.dispatchEvent(new Event(READY_EVENT));
+}
