@@ -26,6 +26,8 @@ export interface RecordChange {
 
 /** What sync and clean-up need to know of an entry without reading it again. */
 export interface EntrySummary extends RecordReference {
+  /** Readable, and not a tombstone. */
+  isLive: boolean;
   /** The server lacks this version or one of its photos. */
   isPending: boolean;
   photos: Photo[];
@@ -128,8 +130,9 @@ export class EntryStore {
   ): void {
     const details =
       typeof result === 'string'
-        ? {isPending: false, photos: [], unreadableCause: result}
+        ? {isLive: false, isPending: false, photos: [], unreadableCause: result}
         : {
+            isLive: result.record !== null,
             isPending: result.isQueued || result.pendingUploadIds.length > 0,
             photos: getVersionPhotos(result),
             unreadableCause: null,

@@ -36,7 +36,7 @@ export class PhotoRepository {
     const jpegBytes = await this.files.decrypt('photos', photo, encrypted);
     if (!jpegBytes) {
       // Sync downloads lost photos again. A failed write must not hide the cause.
-      await this.markLost([photo.id]).catch(() => undefined);
+      await this.markLost(photo.id).catch(() => undefined);
       throw new AppError('photoLost', `photo ${photo.id} fails authentication`);
     }
     return jpegBytes;
@@ -106,13 +106,12 @@ export class PhotoRepository {
     );
   }
 
-  markLost(photoIds: string[]): Promise<void> {
+  markLost(photoId: string): Promise<void> {
     return this.context.runExclusive(async () => {
       const lostIds = await this.getLostIds();
-      const addedIds = photoIds.filter(photoId => !lostIds.has(photoId));
-      if (addedIds.length > 0) {
-        await this.writeLostIds([...lostIds, ...addedIds]);
-        addedIds.forEach(this.availabilityChanges.emit);
+      if (!lostIds.has(photoId)) {
+        await this.writeLostIds([...lostIds, photoId]);
+        this.availabilityChanges.emit(photoId);
       }
     });
   }

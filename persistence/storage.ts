@@ -1,10 +1,12 @@
 import pLimit from 'p-limit';
+import {type AccountStore, createAccountStore} from './AccountStore';
 import {EntryStore} from './EntryStore';
 import {loadDeviceKey, wipeStorage} from './lifecycle';
 import {PhotoFiles} from './PhotoFiles';
 import {PhotoRepository} from './PhotoRepository';
 import {RecordRepository} from './RecordRepository';
 import type {StorageContext, StorageServices} from './storageContext';
+import {SyncQueue} from './SyncQueue';
 
 export interface AppStorage {
   /**
@@ -14,6 +16,10 @@ export interface AppStorage {
   open(): Promise<void>;
   records: RecordRepository;
   photos: PhotoRepository;
+  /** For the sync engine only. */
+  syncQueue: SyncQueue;
+  /** For the sync engine only. */
+  account: AccountStore;
   /** Removes nothing while an unreadable record may refer to any file. */
   removeUnreferencedPhotos(): Promise<void>;
   /**
@@ -54,6 +60,8 @@ export function createStorage(services: StorageServices): AppStorage {
       }),
     records: new RecordRepository(context, entries, files, photos),
     photos,
+    syncQueue: new SyncQueue(context, entries, files),
+    account: createAccountStore(context),
     removeUnreferencedPhotos: () =>
       context.runExclusive(async () => {
         const summaries = await entries.getSummaries();

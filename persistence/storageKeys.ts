@@ -19,7 +19,7 @@ export const METADATA_KEYS = {
   ownerUserId: 'sync:ownerUserId',
   checkpoint: 'sync:checkpoint',
   lastSyncedAt: 'sync:lastSyncedAt',
-  pendingSettings: 'sync:pendingSettings',
+  settings: 'sync:settings',
 } as const;
 
 export function getRecordKey({recordKind, id}: RecordReference): string {
