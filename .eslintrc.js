@@ -85,6 +85,7 @@ module.exports = {
     '/ios/',
     '/android/',
     '/playwright-report/',
+    '/sync/apiSchema.d.ts',
   ],
   overrides: [
     {

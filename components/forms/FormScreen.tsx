@@ -1,0 +1,85 @@
+import {type FormikContextType, FormikProvider} from 'formik';
+import {type ReactElement, type ReactNode, useRef, useState} from 'react';
+import {useIntl} from 'react-intl';
+import {Keyboard} from 'react-native';
+import {commonMessages} from '../../i18n/commonMessages';
+import {describeError} from '../../i18n/errors';
+import {AppText} from '../AppText';
+import {Banner} from '../Banner';
+import {Button} from '../Button';
+import {Header} from '../Header';
+import {messages} from '../messages';
+import {Screen} from '../Screen';
+import {useLeaveGuard} from './useLeaveGuard';
+
+interface Props<Values> {
+  title: string;
+  /** Its `onSubmit` is async, closes the screen, and rejects if saving fails. */
+  form: FormikContextType<Values>;
+  /** Defaults to whether the values differ from the initial ones. */
+  hasUnsavedChanges?: boolean;
+  submitLabel?: string;
+  children: ReactNode;
+}
+
+/** A modal form. It saves once, keeps its values on failure, and asks before discarding. */
+export function FormScreen<Values>({
+  title,
+  form,
+  hasUnsavedChanges = form.dirty,
+  submitLabel,
+  children,
+}: Props<Values>): ReactElement {
+  const {formatMessage} = useIntl();
+  const leaveScreen = useLeaveGuard(hasUnsavedChanges);
+  const [saveError, setSaveError] = useState<string | null>(null);
+  // `form.isSubmitting` would be stale for a second tap before the next render.
+  const isSubmittingRef = useRef(false);
+
+  async function submitForm(): Promise<void> {
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    setSaveError(null);
+    Keyboard.dismiss();
+    try {
+      await form.submitForm();
+    } catch (error) {
+      setSaveError(describeError(error));
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  }
+
+  const footer = (
+    <>
+      {saveError && (
+        <Banner
+          tone="error"
+          title={formatMessage(messages.saveFailed)}
+          message={saveError}
+        />
+      )}
+      {form.submitCount > 0 && !form.isValid && (
+        <AppText role="alert" variant="detailStrong" color="error" isCentered>
+          {formatMessage(messages.invalidForm)}
+        </AppText>
+      )}
+      <Button
+        label={submitLabel ?? formatMessage(commonMessages.save)}
+        isLoading={form.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+  return (
+    <FormikProvider value={form}>
+      <Screen
+        header={<Header variant="close" title={title} onLeave={leaveScreen} />}
+        footer={footer}>
+        {children}
+      </Screen>
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,20 @@
+import {useField} from 'formik';
+
+interface FormField<Value> {
+  value: Value;
+  /** Undefined until the user has left the field or tried to save. */
+  error: string | undefined;
+  setValue(value: Value): void;
+  markTouched(): void;
+}
+
+export function useFormField<Value>(name: string): FormField<Value> {
+  const [{value}, {touched, error}, {setValue, setTouched}] =
+    useField<Value>(name);
+  return {
+    value,
+    error: touched ? error : undefined,
+    setValue,
+    markTouched: () => setTouched(true),
+  };
+}

@@ -1,0 +1,48 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  type Entitlement,
+  FREE_ENTITLEMENT,
+  getActivePlan,
+  type Plan,
+} from '../domain/plans/plan';
+import type {Unsubscribe} from '../services/subscription';
+import type {RootState} from './store';
+import {type AppThunk, watchForeground} from './thunk';
+import {selectNow} from './time';
+
+const planSlice = createSlice({
+  name: 'plan',
+  initialState: {entitlement: FREE_ENTITLEMENT},
+  reducers: {
+    setEntitlement(state, action: PayloadAction<Entitlement>) {
+      state.entitlement = action.payload;
+    },
+  },
+});
+
+export const planReducer = planSlice.reducer;
+
+const {setEntitlement} = planSlice.actions;
+
+export function selectEntitlement(state: RootState): Entitlement {
+  return state.plan.entitlement;
+}
+
+export function selectPlan(state: RootState): Plan {
+  return getActivePlan(selectEntitlement(state), selectNow(state));
+}
+
+/** Asks the store for the entitlement now, and on each foreground. */
+export function startEntitlementRefresh(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, {billing}) => {
+    const refreshEntitlement = async (): Promise<void> => {
+      try {
+        dispatch(setEntitlement(await billing.getEntitlement()));
+      } catch {
+        // The cached entitlement applies while the store is unreachable.
+      }
+    };
+    refreshEntitlement();
+    return dispatch(watchForeground(refreshEntitlement));
+  };
+}

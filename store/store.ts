@@ -1,0 +1,84 @@
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  type Reducer,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {persistReducer} from 'redux-persist';
+import {createStorage} from '../persistence/storage';
+import type {Services} from '../services/services';
+import {createSyncEngine} from '../sync/syncEngine';
+import {accountReducer} from './account';
+import {dayReportsReducer} from './dayReports';
+import {documentsReducer} from './documents';
+import {groundsReducer} from './grounds';
+import {huntsReducer} from './hunts';
+import {launchReducer} from './launch';
+import {lockReducer} from './lock';
+import {planReducer} from './plan';
+import {remindersReducer} from './reminders';
+import {settingsReducer} from './settings';
+import type {Dependencies} from './thunk';
+import {tileAreasReducer} from './tileAreas';
+import {timeReducer} from './time';
+
+const reducers = {
+  account: accountReducer,
+  dayReports: dayReportsReducer,
+  documents: documentsReducer,
+  grounds: groundsReducer,
+  hunts: huntsReducer,
+  launch: launchReducer,
+  lock: lockReducer,
+  plan: planReducer,
+  reminders: remindersReducer,
+  settings: settingsReducer,
+  tileAreas: tileAreasReducer,
+  time: timeReducer,
+};
+
+export type RootState = {
+  [Key in keyof typeof reducers]: ReturnType<(typeof reducers)[Key]>;
+};
+export type AppDispatch = ThunkDispatch<RootState, Dependencies, UnknownAction>;
+export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+
+export function createStore(services: Services): AppStore {
+  const storage = createStorage(services);
+  const dependencies: Dependencies = {
+    ...services,
+    storage,
+    syncEngine: createSyncEngine(services, storage),
+  };
+
+  // Only preferences are persisted this way, because redux-persist overwrites
+  // what it fails to read. A timeout of 0 makes it wait for a slow read.
+  const persistSlice = <State>(
+    key: string,
+    reducer: Reducer<State>,
+  ): Reducer<State> =>
+    persistReducer(
+      {key, storage: services.keyValueStorage, timeout: 0},
+      reducer,
+    ) as Reducer<State>;
+
+  return configureStore({
+    reducer: combineReducers({
+      ...reducers,
+      plan: persistSlice('plan', planReducer),
+      settings: persistSlice('settings', settingsReducer),
+    }),
+    // The development checks walk every record on every action, and the
+    // DevTools connection would receive decrypted records.
+    devTools: false,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: dependencies},
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(createListenerMiddleware().middleware),
+  });
+}

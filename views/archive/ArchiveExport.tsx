@@ -1,0 +1,11 @@
+import type {ReactElement} from 'react';
+import {Header} from '../../components/Header';
+import {Screen} from '../../components/Screen';
+
+export function ArchiveExport(): ReactElement {
+  return (
+    <Screen header={<Header variant="close" title="ArchiveExport" />}>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import type {ReactElement} from 'react';
+import {Header} from '../../components/Header';
+import {Screen} from '../../components/Screen';
+
+interface Props {
+  documentId: string;
+}
+
+export function DocumentDetail(_props: Props): ReactElement {
+  return (
+    <Screen header={<Header variant="back" title="DocumentDetail" />}>
+      {null}
+    </Screen>
+  );
+}

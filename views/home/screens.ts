@@ -1,0 +1,6 @@
+import {defineScreen} from '../../helpers/screenDefinition';
+
+export const homeScreen = defineScreen({
+  name: 'Home',
+  importComponent: async () => (await import('./Home')).Home,
+});

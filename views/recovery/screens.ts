@@ -1,0 +1,6 @@
+import {defineScreen} from '../../helpers/screenDefinition';
+
+export const recoveryScreen = defineScreen({
+  name: 'Recovery',
+  importComponent: async () => (await import('./Recovery')).Recovery,
+});
