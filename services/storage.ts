@@ -5,7 +5,7 @@ export interface KeyValueStorage {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** One atomic write. */
+  /** One atomic write, of at most 999 entries. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;

@@ -1,4 +1,4 @@
-import {memo, type ReactElement, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -40,7 +40,7 @@ interface Props {
   onZoomChange(isZoomed: boolean): void;
 }
 
-export const DocumentPage = memo(function DocumentPage({
+export function DocumentPage({
   document,
   showsAllPhotos,
   onZoomChange,
@@ -112,7 +112,7 @@ export const DocumentPage = memo(function DocumentPage({
       </ScrollView>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: {gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12},
