@@ -14,13 +14,18 @@ const findAuthorityTerms = createPhraseFinder(AUTHORITY_TERMS, {isExact: true});
 
 /** The bodies that issue each type, in order of precedence. */
 const KINDS_BY_TYPE: Record<DocumentType, AuthorityKind[]> = {
-  licence: ['government', 'department'],
+  licence: ['government', 'basqueGovernment', 'department'],
   insurance: ['insurer'],
-  federation: ['federation'],
-  groundPermit: ['groundHolder', 'government', 'department'],
+  federation: ['federation', 'nationalFederation'],
+  groundPermit: [
+    'groundHolder',
+    'government',
+    'basqueGovernment',
+    'department',
+  ],
   weaponGuide: ['civilGuard', 'ministry'],
   weaponLicence: ['civilGuard', 'ministry'],
-  hunterExam: ['government', 'department', 'federation'],
+  hunterExam: ['government', 'basqueGovernment', 'department', 'federation'],
   idCard: ['police'],
   other: ['government', 'federation', 'insurer', 'civilGuard'],
 };
@@ -42,6 +47,7 @@ function cleanName(text: string): string | null {
   const [name] = text
     .replace(/^[^A-Za-zÀ-ÿ]+/, '')
     .replace(/ ¡ /g, ' i ')
+    .replace(/(, S\.[AL]\.(?:U\.)?) (?!de ).*/, '$1')
     .split(/ [·|•] |\W+(?:C\.?I\.?F|N\.?I\.?F|Tel)\b/);
   const trimmed = name.replace(/[\s,;:/-]+$|(?<=[a-z]{2})\.$/, '');
   return /[A-Za-z]{3}/.test(trimmed) ? formatProperName(trimmed) : null;
@@ -106,7 +112,8 @@ function findLetterhead([first]: Block[]): string | null {
     !/:|\d{3}/.test(first.text) &&
     /[A-Za-z]{4}/.test(first.text) &&
     countWords(first.text) <= MAX_NAME_WORD_COUNT &&
-    findTitles(first.text).length === 0;
+    findTitles(first.text).length === 0 &&
+    findAuthorityTerms(first.text).every(term => term.kind !== 'unrelated');
   return isLetterhead ? cleanName(first.text) : null;
 }
 

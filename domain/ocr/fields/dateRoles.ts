@@ -25,8 +25,12 @@ const MAX_LABEL_DISTANCE_IN_WORDS = 7;
 const MAX_CAPTION_WORD_COUNT = 10;
 const TIME =
   /\b(?:a las |las |a les |les )?\d\d?[:.]\d\d(?::\d\d)?|\bh(?:oras|ores|rs)?\b/g;
+const WEEKDAY =
+  /\b(?:lunes|martes|miercoles|jueves|viernes|sabado|domingo|dissabte|diumenge)\b/;
 const RANGE_SEPARATOR =
   /^(?:tik)?\W*(?:-|\b(?:al?|ao|hasta|fins|ata)\b)[a-z\d ]{0,12}$/;
+const RANGE_CONTINUATION =
+  /^ *(?:- ?\d|(?:al|a|hasta|fins|ata)(?: el| al)?(?: \d|$))/;
 const LIST_SEPARATOR = /^ (?:y|i|e)(?: el| o)? $|^ ?\/? ?$/;
 /** "En Soria, a" or "Lugo,", as printed before the date of a signature. */
 const SIGNATURE_PLACE =
@@ -103,12 +107,19 @@ function getInlineRole(
     countWordsWithoutTimes(gap) <= MAX_LABEL_DISTANCE_IN_WORDS &&
     !/[a-z]{3}\. [A-Z]/.test(gap)
   ) {
-    return getLabelRole(block, label, type);
+    const role = getLabelRole(block, label, type);
+    const suffix = foldText(block.text.slice(date.end)).replace(TIME, '');
+    // The end of the range may be unreadable; its start is still not the expiry.
+    const isRangeStart =
+      /\bdel? $/i.test(gap) || RANGE_CONTINUATION.test(suffix);
+    return role === 'validity' && isRangeStart ? 'start' : role;
   }
   if (SIGNATURE_PLACE.test(prefix)) {
     return 'issue';
   }
-  return /[a-z]{4}/.test(foldText(prefix).replace(TIME, ''))
+  return /[a-z]{4}/.test(
+    foldText(prefix).replace(TIME, '').replace(WEEKDAY, ''),
+  )
     ? 'unknown'
     : 'bare';
 }
@@ -125,45 +136,74 @@ function getCaptionRoles(block: Block, type: DocumentType | null): DateRole[] {
     .map(label => getLabelRole(block, label, type));
 }
 
-/** Returns the roles that neighboring captions give to the dates of `block`. */
-function getNeighborRoles(
+function isExpiryRole(role: DateRole): boolean {
+  return role === 'expiry' || role === 'until' || role === 'validity';
+}
+
+/** Captions in two languages repeat a role. Otherwise a surplus is ambiguous. */
+function fitRoles(roles: DateRole[], dateCount: number): DateRole[] {
+  const isRepeated =
+    roles.every(role => role === roles[0]) || roles.every(isExpiryRole);
+  if (roles.length > dateCount) {
+    return isRepeated ? roles.slice(-1) : [];
+  }
+  return roles;
+}
+
+/** Without frames, the nth date caption of a table labels its nth date. */
+function getSequentialRoles(
   page: Page,
   block: Block,
-  dateCount: number,
   type: DocumentType | null,
 ): DateRole[] {
-  const getRoles = (captions: Block[]): DateRole[] =>
-    captions.flatMap(caption => getCaptionRoles(caption, type));
-  if (!block.box) {
-    const {captions, values} = getCaptionRun(page, block);
-    const dated = values.filter(value => findDates(value.text).length > 0);
-    const roles = getRoles(captions);
-    if (dated.length > 1 && dated.length === roles.length) {
-      return roles.slice(dated.indexOf(block)).slice(0, 1);
-    }
-    const previous = page.slice(0, page.indexOf(block)).slice(-1);
-    const isOnlyDate = dated.length === 1 && captions.length > 1;
-    return isOnlyDate || roles.length > 1
-      ? roles.slice(0, roles.length === dateCount ? dateCount : 0)
-      : getRoles(previous);
+  const {captions, values} = getCaptionRun(page, block);
+  const getDates = (blocks: Block[]): string[] =>
+    blocks.flatMap(({text}) => findDates(text).map(date => date.value));
+  const roles = captions.flatMap(caption => getCaptionRoles(caption, type));
+  const dates = getDates(values);
+  const offset = getDates(values.slice(0, values.indexOf(block))).length;
+  if (captions.length > 1 && roles.length === dates.length) {
+    const isSwapped =
+      roles.length === 2 &&
+      !roles.includes('ignoredDate') &&
+      isExpiryRole(roles[0]) === dates[0] < dates[1];
+    return (isSwapped ? roles.reverse() : roles).slice(offset);
   }
+  const previous: Block | undefined = page[page.indexOf(block) - 1];
+  const ownRoles = previous ? getCaptionRoles(previous, type) : [];
+  return fitRoles(
+    roles.length > 0 && previous?.isCaption ? roles : ownRoles,
+    getDates([block]).length,
+  );
+}
+
+/** Returns the roles that the caption to the left, or else above, gives. */
+function getAdjacentRoles(
+  page: Page,
+  block: Block,
+  type: DocumentType | null,
+): DateRole[] {
+  const dateCount = findDates(block.text).length;
   const left = getRowNeighbor(page, block, -1);
-  const leftRoles = left ? getRoles([left]) : [];
+  const leftRoles = left ? getCaptionRoles(left, type) : [];
   if (leftRoles.length > 0) {
     return leftRoles.includes('ignoredDate')
       ? ['ignoredDate']
       : leftRoles.slice(-dateCount);
   }
-  const aboveRoles = getRoles(getColumnNeighbors(page, block, -1));
+  const aboveRoles = getColumnNeighbors(page, block, -1).flatMap(caption =>
+    getCaptionRoles(caption, type),
+  );
   if (aboveRoles.length > 0) {
-    return aboveRoles.length <= dateCount ? aboveRoles : [];
+    return fitRoles(aboveRoles, dateCount);
   }
   return left && !/\d/.test(left.text) ? ['unknown'] : [];
 }
 
 function getRangeRoles(role: DateRole, separator: string): DateRole[] | null {
   const text = foldText(separator).replace(TIME, '').replace(/ +/g, ' ');
-  const isPeriod = ['validity', 'start', 'from', 'huntDay'].includes(role);
+  const isPeriod =
+    isExpiryRole(role) || ['start', 'from', 'huntDay'].includes(role);
   if (!RANGE_SEPARATOR.test(text) && !(isPeriod && LIST_SEPARATOR.test(text))) {
     return null;
   }
@@ -173,9 +213,7 @@ function getRangeRoles(role: DateRole, separator: string): DateRole[] | null {
   if (role === 'issue') {
     return [role, 'until'];
   }
-  return isPeriod || role === 'expiry'
-    ? ['start', 'expiry']
-    : ['from', 'until'];
+  return isPeriod ? ['start', 'expiry'] : ['from', 'until'];
 }
 
 function classifyBlockDates(
@@ -190,8 +228,9 @@ function classifyBlockDates(
       ? 'until'
       : getInlineRole(block, dates[index - 1]?.end ?? 0, date, type),
   );
+  const getNeighborRoles = block.box ? getAdjacentRoles : getSequentialRoles;
   const neighborRoles = ['bare', 'from', 'until'].includes(inlineRoles[0])
-    ? getNeighborRoles(page, block, dates.length, type)
+    ? getNeighborRoles(page, block, type)
     : [];
   const roles = inlineRoles.map((role, index) =>
     role === 'bare' || neighborRoles[index] === 'ignoredDate'
@@ -203,10 +242,10 @@ function classifyBlockDates(
       dates[index - 1].end,
       dates[index].start,
     );
-    const isOpen =
-      !neighborRoles[index] &&
-      ['bare', 'unknown', 'until'].includes(roles[index]);
-    const rangeRoles = isOpen && getRangeRoles(roles[index - 1], separator);
+    const isOpen = ['bare', 'unknown', 'until'].includes(roles[index]);
+    const rangeRoles = isOpen
+      ? getRangeRoles(roles[index - 1], separator)
+      : null;
     if (rangeRoles) {
       roles.splice(index - 1, 2, ...rangeRoles);
     }

@@ -15,7 +15,13 @@ import {findPersonalNumber} from './personalNumber';
 const LABELS_BY_TYPE: Record<Exclude<DocumentType, 'idCard'>, LabelKind[]> = {
   licence: ['licenceNumber', 'number', 'cardNumber'],
   insurance: ['policyNumber', 'certificateNumber', 'number'],
-  federation: ['federationNumber', 'licenceNumber', 'cardNumber', 'number'],
+  federation: [
+    'federationNumber',
+    'licenceNumber',
+    'cardNumber',
+    'memberNumber',
+    'number',
+  ],
   groundPermit: ['permitNumber', 'cardNumber', 'number', 'memberNumber'],
   weaponGuide: ['guideNumber', 'number'],
   weaponLicence: ['weaponLicenceNumber', 'licenceNumber', 'number'],
@@ -25,9 +31,9 @@ const LABELS_BY_TYPE: Record<Exclude<DocumentType, 'idCard'>, LabelKind[]> = {
 
 const MAX_NUMBER_LENGTH = 40;
 const MIN_UNLABELLED_LENGTH = 6;
-/** A code with an optional series ("E 0826153") and digit groups ("074 558"). */
+/** A code with an optional series ("E 0826153") or digit groups ("074 5582"). */
 const LEADING_IDENTIFIER =
-  /^[^A-Za-z\d]*((?:[A-Z]{1,3} )?[A-Za-z\d]+(?:(?:[./-]| ?[/-] ?(?=[A-Z]{0,3}\d)| (?=\d{2,}(?![,:\d])))[A-Za-z\d]+)*)/;
+  /^[^A-Za-z\d]*((?:[A-Z]{1,3} )?(?:\d{2,4} (?=\d{2,}(?![,:\d])))*[A-Za-z\d]+(?:(?:[./-]| ?[/-] ?(?=[A-Z]{0,3}\d))[A-Za-z\d]+)*)/;
 const YEAR_OR_SEASON = /^(?:[A-Z]{1,3} )?20[1-4]\d(?: ?[/-] ?(?:20)?[1-4]\d)?$/;
 const STATUTE_NUMBER = /^\d{1,3}\/(?:19|20)\d\d$/;
 
@@ -36,6 +42,18 @@ function maskDates(text: string): string {
     (result, {start, end}) => `${result.slice(0, start)};#${result.slice(end)}`,
     text,
   );
+}
+
+/** Codes are printed in capitals, so a lowercase letter is a misread. */
+function repairIdentifier(identifier: string): string {
+  return identifier
+    .replace(/([A-Z])([a-z])/g, (pair, upper, lower) =>
+      upper === lower.toUpperCase() ? upper : pair,
+    )
+    .replace(/(?<=\d)l|l(?=\d+\b)/g, '1')
+    .replace(/l/g, 'I')
+    .replace(/OO(?=\d)|(?<=\d)O+(?=\d)/g, zeros => '0'.repeat(zeros.length))
+    .toUpperCase();
 }
 
 function parseIdentifier(text: string): string | null {
@@ -47,7 +65,7 @@ function parseIdentifier(text: string): string | null {
     !/^(?:,\d|\s?(?:€|eur|años))/i.test(value.split(identifier)[1]) &&
     !YEAR_OR_SEASON.test(identifier) &&
     identifier.length <= MAX_NUMBER_LENGTH;
-  return isIdentifier ? identifier : null;
+  return isIdentifier ? repairIdentifier(identifier) : null;
 }
 
 function isPersonalNumber(identifier: string): boolean {
@@ -67,7 +85,9 @@ function isOwnLabel(occurrence: LabelOccurrence): boolean {
 }
 
 function readLabelledNumber(occurrence: LabelOccurrence): string | null {
-  const identifiers = getValueTexts(occurrence).map(parseIdentifier);
+  const identifiers = getValueTexts(occurrence).map(text =>
+    parseIdentifier(text.replace(/^\d{8}[A-Z] (?=\S*\d{3})/, '')),
+  );
   // Some licences are numbered with the holder's DNI.
   return (
     identifiers.find(value => value && !isPersonalNumber(value)) ??

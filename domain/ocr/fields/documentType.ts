@@ -5,23 +5,29 @@ import {countWords, foldText} from '../page/words';
 import {
   INTERREGIONAL_TERMS,
   TYPE_HINTS,
+  TYPE_LETTERHEADS,
   TYPE_TITLES,
 } from '../vocabulary/documentTypes';
 
 export const findTitles = createPhraseFinder(TYPE_TITLES);
+const findLetterheadTerms = createPhraseFinder(TYPE_LETTERHEADS);
 const findHints = createPhraseFinder(TYPE_HINTS, {isExact: true});
 const findInterregionalTerms = createPhraseFinder(INTERREGIONAL_TERMS);
 
 const FIRST_HEADING_SCORE = 10;
 const HEADING_SCORE = 5;
 const MENTION_SCORE = 2;
+const LETTERHEAD_BLOCK_COUNT = 2;
 const MAX_HINT_SCORE = 4;
-const MIN_SCORE = 2;
+
 const MAX_HEADING_WORD_COUNT = 10;
 /** With less text than this, an unmatched document is unknown, not "other". */
-const MIN_OTHER_BLOCK_COUNT = 5;
+const MIN_FULL_TEXT_BLOCK_COUNT = 5;
 const NON_HEADING =
   /^(?:servicio|seccion|negociado|unidad|oficina|incluye|debe|requiere)\b/;
+
+const SUBJECT_FIELD =
+  /concepto|tipo|documento|asunto|descripcion|producto|ramo|tramite|tasa/;
 
 function isHeading({text}: Block): boolean {
   return (
@@ -34,14 +40,22 @@ function scoreTypes(blocks: Block[]): Map<DocumentType, number> {
   const scores = new Map<DocumentType, number>();
   let headingScore = FIRST_HEADING_SCORE;
   for (const block of blocks) {
-    findTitles(block.text).forEach(({kind}, index) => {
-      const isTitle = index === 0 && isHeading(block);
+    findTitles(block.text).forEach(({kind, start}, index) => {
+      const prefix = foldText(block.text.slice(0, start));
+      const isOtherField = prefix.includes(':') && !SUBJECT_FIELD.test(prefix);
+      const isTitle = index === 0 && isHeading(block) && !isOtherField;
       const score = isTitle ? headingScore : MENTION_SCORE;
       scores.set(kind, Math.max(score, scores.get(kind) ?? 0));
       headingScore = isTitle ? HEADING_SCORE : headingScore;
     });
   }
   const hints = blocks.flatMap(block => findHints(block.text));
+  const letterhead = blocks
+    .slice(0, LETTERHEAD_BLOCK_COUNT)
+    .map(block => block.text);
+  for (const {kind} of findLetterheadTerms(letterhead.join(' '))) {
+    scores.set(kind, Math.max(MENTION_SCORE, scores.get(kind) ?? 0));
+  }
   for (const type of new Set(hints.map(hint => hint.kind))) {
     const hintCount = hints.filter(hint => hint.kind === type).length;
     scores.set(
@@ -56,11 +70,12 @@ function scoreTypes(blocks: Block[]): Map<DocumentType, number> {
 export function extractDocumentType(pages: Page[]): DocumentType | null {
   const blocks = pages.flat();
   const [best] = [...scoreTypes(blocks)].sort((a, b) => b[1] - a[1]);
-  if (best && best[1] >= MIN_SCORE) {
+  const textBlocks = blocks.filter(block => /[a-z]{4}/i.test(block.text));
+  const isFullText = textBlocks.length >= MIN_FULL_TEXT_BLOCK_COUNT;
+  if (best && best[1] >= (isFullText ? MENTION_SCORE + 1 : MENTION_SCORE)) {
     return best[0];
   }
-  const textBlocks = blocks.filter(block => /[a-z]{4}/i.test(block.text));
-  return textBlocks.length >= MIN_OTHER_BLOCK_COUNT ? 'other' : null;
+  return isFullText ? 'other' : null;
 }
 
 /** Only a heading counts: a regional licence may mention the other in a note. */

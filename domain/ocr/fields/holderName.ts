@@ -1,5 +1,12 @@
 import {isNameLabel, type LabelKind} from '../page/labels';
-import {findFirst, type Block, type Page} from '../page/page';
+import {
+  findFirst,
+  getCaptionRun,
+  getColumnNeighbors,
+  getRowNeighbor,
+  type Block,
+  type Page,
+} from '../page/page';
 import {
   findOccurrences,
   getValueBlocks,
@@ -7,9 +14,14 @@ import {
   isFieldLabel,
   type LabelOccurrence,
 } from '../page/values';
-import {foldText} from '../page/words';
+import {countWords, foldText} from '../page/words';
 import {formatProperName} from './capitalization';
-import {HONORIFIC, parseFullName, parseNamePart} from './personName';
+import {
+  HONORIFIC,
+  isGivenName,
+  parseFullName,
+  parseNamePart,
+} from './personName';
 
 const SIGNATORY =
   /\b(?:president[ea]?|secretari[oa]|director|directora|jef[ea]|fdo|firmado|representante|en calidad|como titular|titular del coto)\b/;
@@ -20,11 +32,44 @@ function findFields(pages: Page[], kind: LabelKind): LabelOccurrence[] {
   return findOccurrences(pages, kind).filter(isFieldLabel);
 }
 
-function readFullName(occurrence: LabelOccurrence): string | null {
-  const isInverted = occurrence.label.kind === 'invertedName';
-  return findFirst(getValueTexts(occurrence), text =>
-    parseFullName(text, isInverted),
+/** Returns the name on the line beneath the value, where a long name continues. */
+function readSecondLine(
+  {page, block}: LabelOccurrence,
+  firstLine: string,
+): string | null {
+  const first = getValueBlocks(page, block).find(
+    ({text}) => text === firstLine,
   );
+  const isAmbiguous =
+    !block.box &&
+    getCaptionRun(page, block).captions.filter(caption =>
+      caption.labels.some(isNameLabel),
+    ).length > 1;
+  if (!first || isAmbiguous) {
+    return null;
+  }
+  const next: Block | undefined = first.box
+    ? getColumnNeighbors(page, first, 1)[0]
+    : page[page.indexOf(first) + 1];
+  const isName =
+    next &&
+    !getRowNeighbor(page, next, -1)?.isCaption &&
+    parseNamePart(next.text) === next.text;
+  return isName ? next.text : null;
+}
+
+function readFullName(occurrence: LabelOccurrence): string | null {
+  const {kind} = occurrence.label;
+  return findFirst(getValueTexts(occurrence), text => {
+    if (kind !== 'invertedName') {
+      return parseFullName(
+        kind === 'grantee' ? text.replace(/^ de /, '') : text,
+      );
+    }
+    // A TIE prints the surnames on one line and the given names on the next.
+    const givenName = countWords(text) <= 2 && readSecondLine(occurrence, text);
+    return parseFullName(givenName ? `${text}, ${givenName}` : text, true);
+  });
 }
 
 /** Reads "Nombre: …" under a section heading such as "Datos del asegurado". */
@@ -51,19 +96,9 @@ function readNamePart(occurrence: LabelOccurrence): string | null {
 
 /** A DNI prints each surname on its own line under one label. */
 function readSurnames(occurrence: LabelOccurrence): string | null {
-  const {page, block} = occurrence;
   const first = readNamePart(occurrence);
-  const firstBlock = getValueBlocks(page, block).find(
-    value => value.text === first,
-  );
-  if (!firstBlock || page[page.indexOf(block) + 1]?.labels.some(isNameLabel)) {
-    return first;
-  }
-  const next = firstBlock.box
-    ? getValueBlocks(page, firstBlock).pop()
-    : page[page.indexOf(firstBlock) + 1];
-  const second = next?.labels.length === 0 ? parseNamePart(next.text) : null;
-  return second === next?.text ? `${first} ${second}` : first;
+  const second = first && readSecondLine(occurrence, first);
+  return second ? `${first} ${second}` : first;
 }
 
 function findSplitName(page: Page): string | null {
@@ -79,17 +114,18 @@ function findSplitName(page: Page): string | null {
   if (!givenName || !surnames || givenName === surnames) {
     return null;
   }
-  return formatProperName(
-    [givenName, surnames, secondSurname ?? ''].join(' ').trim(),
-  );
+  // Line order alone can swap the two values.
+  const isSwapped =
+    !page[0].box && isGivenName(surnames) && !isGivenName(givenName);
+  const parts = isSwapped ? [surnames, givenName] : [givenName, surnames];
+  return formatProperName([...parts, secondSurname ?? ''].join(' ').trim());
 }
 
 /** Finds a name after "D." or "Doña" that is not the name of the signatory. */
 function findNameAfterHonorific({text}: Block): string | null {
-  const [, ...parts] = text.split(HONORIFIC);
-  const preceding = text.split(HONORIFIC);
-  return findFirst([...parts.keys()], index => {
-    const context = preceding[index].slice(-25) + parts[index].slice(0, 90);
+  const parts = text.split(HONORIFIC);
+  return findFirst([...parts.keys()].slice(1), index => {
+    const context = parts[index - 1].slice(-25) + parts[index].slice(0, 90);
     return SIGNATORY.test(foldText(context))
       ? null
       : parseFullName(parts[index]);

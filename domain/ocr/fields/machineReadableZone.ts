@@ -11,7 +11,7 @@ interface MachineReadableZone {
 }
 
 const TD1_LINE_LENGTH = 30;
-const DOCUMENT_LINE = /^[I1L|]?([A-Z<]ESP[A-Z\d<]{15,})/;
+const DOCUMENT_LINE = /^[I1L|]?([A-Z<]ESP(?=.*\d{5})[A-Z\d<]{15,})/;
 const DATE_LINE = /[\dOIBSZ]{7}[MF<][\dOIBSZ]{7}[A-Z]{3}.*/;
 const NAME_LINE = /^[A-Z015]{2,}(?:<[A-Z015]+)*<<[A-Z015].*/;
 /** A permanent DNI expires on 1 January 9999. */

@@ -1,4 +1,4 @@
-import {findLabels} from '../page/labels';
+import {findLabels, isCaptionText} from '../page/labels';
 import {foldText, splitWords} from '../page/words';
 import {GIVEN_NAMES, NON_PERSON_WORDS} from '../vocabulary/names';
 import {formatProperName, isParticle} from './capitalization';
@@ -13,24 +13,26 @@ export const HONORIFIC = new RegExp(
 );
 const NAME_WORD =
   /^(?:[A-ZÀ-Ý]|[dl]['’])[A-Za-zÀ-ÿ'’·-]+$|^M\.?[ªº*]$|^[A-Z]\.$/;
+/** The "/a" of "Asegurado/a", punctuation, and a DNI printed before the name. */
+const LEADING_NOISE = /^(?:\/a\b)?(?:\W*[XYZ]?\d{7,8}[A-Z]\b)?[^A-Za-zÀ-ÿ]*/;
 const MAX_NAME_WORD_COUNT = 8;
 
-function isGivenName(word: string): boolean {
+export function isGivenName(word: string): boolean {
   return givenNames.has(foldText(word));
 }
 
-/** Cuts `text` at the first label that is not also a possible surname. */
+/** Cuts `text` at the next field. Label words such as Plaza are also surnames. */
 function cutAtLabel(text: string): string {
-  const label = findLabels(text).find(
-    ({kind, start, end}) =>
-      start === 0 ||
-      kind === 'otherNumber' ||
-      /^\W*(?::|[A-Z]?\d)/.test(text.slice(end)),
+  const labels = findLabels(text);
+  if (isCaptionText(text, labels)) {
+    return '';
+  }
+  const label = labels.find(
+    ({start, end}) =>
+      /^(?:D\.?N\.?I|N\.?I\.?[FER])\b/.test(text.slice(start)) ||
+      /^\.? ?(?::|[A-Z]{0,3}-?\d{2}(?!\d{6}[A-Z]))/.test(text.slice(end)),
   );
-  const isSurname = label?.kind === 'address' && !text.includes(':');
-  return isSurname || /^coto$/i.test(text.slice(label?.start, label?.end))
-    ? text
-    : text.slice(0, label?.start);
+  return text.slice(0, label?.start);
 }
 
 /** Returns the capitalized words and particles with which `text` starts. */
@@ -67,7 +69,7 @@ function moveSurnamesLast(words: string[]): string[] {
 }
 
 function splitNameParts(text: string): string[][] {
-  const value = ` ${text.replace(/^(?:\/a\b)?[^A-Za-zÀ-ÿ]*/, '')}`;
+  const value = ` ${text.replace(LEADING_NOISE, '')}`;
   const honorific = HONORIFIC.exec(value);
   const name = value.slice(honorific?.index === 0 ? honorific[0].length : 1);
   const [first, second = ''] = cutAtLabel(name).split(',');

@@ -20,9 +20,9 @@ const NATIONAL_TYPES: (DocumentType | null)[] = [
   'weaponLicence',
   'idCard',
 ];
-const GROUND_NUMBER = /\b([A-Z]{1,2})[ -]{1,3}\d\d\.?\d{3}\b(?![/-])/;
+const GROUND_NUMBER = /\b([A-Z]{1,2})[ -]{1,3}\d\d[.,]?\d{3}\b(?![/-])/;
 const PUBLIC_BODY =
-  /\b(?:junta|gobierno|govern|comunidad|comunitat|principado|generalitat|xunta|diputacion|cabildo|consell|federacio|federacion|ciudad autonoma)\b/;
+  /\b(?:junta|gobierno|govern|comunidad|comunitat|principado|generalitat|xunta|diputacion|aldundia|cabildo|consell|federacio|federacion|ciudad autonoma)\b/;
 const PROVINCE_FIELD = /\(([^()]+)\)|\bprovincia\b(.{0,25})/;
 
 /** Returns the region that `texts` name, or null when they name several. */

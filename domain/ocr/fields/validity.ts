@@ -1,4 +1,5 @@
-import {differenceInCalendarDays, parseISO} from 'date-fns';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {parseISO} from 'date-fns/parseISO';
 import type {DocumentType} from '../../documents/document';
 import {findFirst, type Page} from '../page/page';
 import {createPhraseFinder} from '../page/phrases';
@@ -40,9 +41,16 @@ function getValues(dates: ClassifiedDate[], ...roles: DateRole[]): string[] {
 
 /** Returns the candidates of the best role; several mean a contradiction. */
 function getExpiryCandidates(dates: ClassifiedDate[]): string[] | null {
-  // Line order can pair a label with its neighbor's value, an earlier date.
+  // Line order can pair a label with its neighbor's value, and "Vigencia" can
+  // label either end of a term. Both count only for the latest date.
+  const latest = dates
+    .filter(date => date.role !== 'ignoredDate')
+    .map(date => date.value)
+    .sort()
+    .pop();
   const reliableDates = dates.filter(
-    date => !date.isSequential || dates.every(({value}) => value <= date.value),
+    ({value, role, isSequential}) =>
+      value === latest || !(isSequential || role === 'validity'),
   );
   return findFirst(EXPIRY_ROLES, role => {
     const values = getValues(reliableDates, role);
@@ -54,6 +62,11 @@ function isWholeYearTerm(start: string, end: string): boolean {
   const days = countDays(start, end);
   const years = Math.round(days / DAYS_PER_YEAR);
   return years > 0 && Math.abs(days - years * DAYS_PER_YEAR) <= 2;
+}
+
+/** A date whole years before an unlabelled one was paired with the wrong label. */
+function isTermStart(value: string, dates: ClassifiedDate[]): boolean {
+  return getValues(dates, 'bare').some(end => isWholeYearTerm(value, end));
 }
 
 /**
@@ -105,7 +118,9 @@ function isPlausibleExpiry(
   const days = issueDate ? countDays(issueDate, expiryDate) : 0;
   return (
     expiryDate >= MIN_EXPIRY_DATE &&
-    days >= 0 &&
+    // Only a permit or a policy can last a single day.
+    days >=
+      (issueDate && type !== 'groundPermit' && type !== 'insurance' ? 1 : 0) &&
     (days <= MAX_TERM_DAYS || type === 'idCard')
   );
 }
@@ -130,7 +145,10 @@ export function extractValidity(
     : [];
   const isPermanent = !candidates?.length && saysPermanent(pages);
   const canInfer = !candidates && !isPermanent && type !== 'other';
-  const labelledExpiry = candidates?.length === 1 ? candidates[0] : null;
+  const labelledExpiry =
+    candidates?.length === 1 && !isTermStart(candidates[0], dates)
+      ? candidates[0]
+      : null;
   const expiry = canInfer ? inferExpiryDate(dates) : labelledExpiry;
   const expiryDate =
     expiry && isPlausibleExpiry(expiry, issueDate, type) ? expiry : null;

@@ -1,22 +1,27 @@
 import type {TextLine} from '../../textLine';
-import {getBoxes, isBeneath, isSameRow, type Box} from './geometry';
-import {findLabels, hasOnlyLabels} from './labels';
+import {getBoxes, isBeneath, isSameRow, mergeBoxes, type Box} from './geometry';
+import {findLabels, isCaptionText} from './labels';
 import {countWords, foldText} from './words';
 
 /** A run of text that reads continuously: a table cell, heading or paragraph. */
 export interface Cell {
   text: string;
-  /** The box of the last line, when the cell has several. */
+
   box: Box | null;
 }
 
 type PositionedCell = Cell & {box: Box};
 
+const MIN_WORD_GAP_IN_HEIGHTS = 0.2;
 const MAX_WORD_GAP_IN_HEIGHTS = 1.3;
-const MAX_PARAGRAPH_LENGTH = 1000;
+const MAX_WRAP_GAP_IN_HEIGHTS = 1;
+const MAX_PARAGRAPH_LINE_COUNT = 10;
 const MIN_PROSE_LINE_LENGTH = 50;
 const OPEN_ENDING =
   /(?:\b(?:de|del|el|la|las|al|con|que|hasta|desde|dia|fins|ata|do|da|dna\.?|don|dona)|\d ?-|,)$/;
+
+const OPEN_START = /^(?:de|del|al|a|hasta|fins|ata|y) |^[/-] ?\d/;
+const FIELD_START = /^[A-ZÁÉÍÓÚ][^:\d]{1,30}:/;
 
 function groupRows(cells: PositionedCell[]): PositionedCell[][] {
   const rows: PositionedCell[][] = [];
@@ -39,7 +44,8 @@ function joinFragments(row: PositionedCell[]): PositionedCell[] {
     const gap = previous ? box.left - previous.box.right : Infinity;
     const height = Math.max(box.height, previous?.box.height ?? 0);
     if (Math.abs(gap) < MAX_WORD_GAP_IN_HEIGHTS * height) {
-      previous.text += ` ${text}`;
+      const isSameWord = gap < MIN_WORD_GAP_IN_HEIGHTS * height;
+      previous.text += isSameWord ? text : ` ${text}`;
       previous.box = {...previous.box, right: box.right};
     } else {
       cells.push({text, box});
@@ -48,19 +54,20 @@ function joinFragments(row: PositionedCell[]): PositionedCell[] {
   return cells;
 }
 
-/** True when the sentence in `line` continues in `nextLine`. */
+/** True when the sentence or label in `line` continues in `nextLine`. */
 function isWrapped(line: string, nextLine: string): boolean {
-  const nextLabels = findLabels(nextLine);
-  const isNextLineField =
-    /^[A-ZÁÉÍÓÚ]/.test(nextLine) &&
-    (/^[^:\d]{1,30}:/.test(nextLine) || hasOnlyLabels(nextLine, nextLabels));
-  if (isNextLineField || hasOnlyLabels(line, findLabels(line))) {
+  const isNextCaption = isCaptionText(nextLine, findLabels(nextLine));
+  const isNextLowercase = /^[a-záéíóú]{2}/.test(nextLine);
+  if (isCaptionText(line, findLabels(line))) {
+    return isNextCaption && (isNextLowercase || / del?$/i.test(line));
+  }
+  if (!isNextLowercase && (isNextCaption || FIELD_START.test(nextLine))) {
     return false;
   }
   if (OPEN_ENDING.test(foldText(line)) || / (?:a|y|D\.)$/.test(line)) {
     return true;
   }
-  if (/^(?:de|del|al|a|hasta|fins|ata|y) |^- ?\d/.test(nextLine)) {
+  if (OPEN_START.test(nextLine)) {
     return countWords(line) > 1;
   }
   const isProse =
@@ -69,44 +76,60 @@ function isWrapped(line: string, nextLine: string): boolean {
     (/[,.]/.test(line + nextLine) || /^[a-z\d]/.test(nextLine));
   return (
     !line.endsWith('.') &&
-    (isProse || (/^[a-záéíóú]{3}/.test(nextLine) && countWords(line) > 2))
+    (isProse || (isNextLowercase && countWords(line) > 2))
   );
 }
 
-/** Appends each wrapped line to the cell that it continues. */
-function joinParagraphs(rows: Cell[][]): Cell[] {
-  const cells: Cell[] = [];
-  let lastLine = '';
-  for (const row of rows) {
-    const previous = cells[cells.length - 1];
-    const [{text, box}] = row;
-    const isContinuation =
-      row.length === 1 &&
-      previous?.text.length < MAX_PARAGRAPH_LENGTH &&
-      (!box || !previous.box || isBeneath(box, previous.box)) &&
-      isWrapped(lastLine, text);
-    if (isContinuation) {
-      previous.text += ` ${text}`;
-      // A table value keeps the box that is level with its label.
-      const neighbor = cells[cells.length - 2]?.box;
-      if (!neighbor || !previous.box || !isSameRow(neighbor, previous.box)) {
-        previous.box = box;
-      }
-    } else {
-      cells.push(...row);
-    }
-    lastLine = row[row.length - 1].text;
+/** Returns the paragraph that ends directly above `cell` in its column. */
+function findParagraphAbove(
+  paragraphs: Cell[][],
+  {box}: Cell,
+  isAloneInRow: boolean,
+): Cell[] | undefined {
+  if (!box) {
+    return paragraphs[paragraphs.length - 1];
   }
-  return cells;
+  // Table rows are spaced more widely than the lines within one table cell.
+  const maxGap = isAloneInRow ? undefined : MAX_WRAP_GAP_IN_HEIGHTS;
+  return paragraphs
+    .filter(lines => {
+      const last = lines[lines.length - 1].box;
+      return last && isBeneath(box, last, maxGap);
+    })
+    .pop();
+}
+
+function joinParagraphs(rows: Cell[][]): Cell[] {
+  const paragraphs: Cell[][] = [];
+  for (const row of rows) {
+    for (const cell of row) {
+      const lines = findParagraphAbove(paragraphs, cell, row.length === 1);
+      if (
+        lines &&
+        lines.length < MAX_PARAGRAPH_LINE_COUNT &&
+        isWrapped(lines[lines.length - 1].text, cell.text)
+      ) {
+        lines.push(cell);
+      } else {
+        paragraphs.push([cell]);
+      }
+    }
+  }
+  return paragraphs.map(lines => ({
+    text: lines.map(line => line.text).join(' '),
+    box: mergeBoxes(lines.flatMap(line => line.box ?? [])),
+  }));
 }
 
 /** Groups recognized lines into cells, in reading order. */
 export function buildCells(lines: TextLine[]): Cell[] {
   const boxes = getBoxes(lines);
-  const rows = boxes
-    ? groupRows(lines.map(({text}, index) => ({text, box: boxes[index]}))).map(
-        joinFragments,
-      )
-    : lines.map(({text}) => [{text, box: null}]);
-  return joinParagraphs(rows);
+  if (!boxes) {
+    return joinParagraphs(lines.map(({text}) => [{text, box: null}]));
+  }
+  const fragments = lines.map(({text}, index) => ({text, box: boxes[index]}));
+  const cells = joinParagraphs(groupRows(fragments).map(joinFragments));
+  return groupRows(
+    cells.flatMap(({text, box}) => (box ? [{text, box}] : [])),
+  ).flat();
 }

@@ -1,4 +1,4 @@
-import {isExists} from 'date-fns';
+import {isExists} from 'date-fns/isExists';
 import {MONTH_NAMES} from '../vocabulary/months';
 import {foldText, type Span} from './words';
 
@@ -30,41 +30,35 @@ const MONTH = `(${[...MONTHS_BY_NAME.keys()].join('|').replace(/o/g, '[o0]')})`;
 const SEPARATOR = '(?: ?[/.,-] ?| )';
 const OF = "[ ./,-]{0,2}(?:del? ?|d['’ ] ?)?";
 // A lone digit before the day is the first half of a day that was split.
-const START = '(?<![a-z\\d])(?<!(?:^|[ :])\\d (?=\\d\\D))';
+const START = '(?<![a-z\\d])(?<!(?:^|[ :/])\\d (?=\\d\\D))';
+// More digits after a short year mean that a four-digit year was split or misread.
+const SHORT_YEAR = '(\\d\\d)(?![\\w?]|[/.,:]\\d| \\d\\d?(?![\\d:./-]))';
 const END = '(?!\\d)';
 
-/** `order` gives the capture groups: day, month and year. */
+/** Each pattern captures day, month and year, in the given order. */
 const FORMATS = [
-  {
-    order: 'ymd',
-    source: `${START}(\\d{4}) ?[/.-] ?${DAY} ?[/.-] ?${DAY}${END}`,
-  },
-  {
-    order: 'dmy',
-    source: `${START}${DAY}${SEPARATOR}${DAY}${SEPARATOR}${YEAR}${END}`,
-  },
-  {order: 'dmy', source: `(?<=[a-z]{2})(\\d\\d)/(\\d\\d)/(\\d{4})${END}`},
-  {
-    order: 'dmy',
-    source: `${START}${DAY}°?${OF}${MONTH}${OF}(?:ano )?${YEAR}${END}`,
-  },
-  {
-    order: 'ymd',
-    source: `(\\d{4}) ?\\(?e?\\)?ko ${MONTH}(?:ren|k)? ${DAY}${END}`,
-  },
-  {
-    order: 'dmy',
-    source: `${START}${DAY}[ /.-]${MONTH}\\.?[ /.-](\\d\\d)${END}`,
-  },
-  {
-    order: 'dmy',
-    source: `${START}(?<!\\w[/.])${DAY}[/.-]${DAY}[/.-](\\d\\d)(?!\\w|[/.]\\d| \\d\\d?(?![\\d:./-]))`,
-  },
-  {
-    order: 'dmy',
-    source: '(?<![\\w/.-]|\\d )(\\d\\d) (\\d\\d) (\\d\\d)(?! ?\\d|\\w)',
-  },
-].map(({order, source}) => ({order, pattern: new RegExp(source, 'g')}));
+  // 2027-05-12
+  ['ymd', `${START}(\\d{4})[/.-] ?${DAY}[/.-] ?${DAY}(?![/.]?\\d)`],
+  // 12/05/2027, 12 05 2027
+  [
+    'dmy',
+    `${START}(${DIGIT}{2})${SEPARATOR}(${DIGIT}{2})${SEPARATOR}${YEAR}${END}`,
+  ],
+  // 2.5.2027
+  ['dmy', `${START}${DAY} ?[/.-] ?${DAY} ?[/.-] ?${YEAR}${END}`],
+  // hasta12/05/2027, 12/0 5/20 27
+  ['dmy', `(?<!\\d)(\\d ?\\d) ?/ ?(\\d ?\\d) ?/ ?(2 ?0 ?\\d ?\\d)${END}`],
+  // 12 de mayo de 2027, 12 MAY 2027
+  ['dmy', `${START}${DAY}°?${OF}${MONTH}${OF}(?:ano )?${YEAR}${END}`],
+  // 2027ko maiatzaren 12a
+  ['ymd', `(\\d{4}) ?\\(?e?\\)?ko ${MONTH}(?:ren|k)? ${DAY}${END}`],
+  // 12-may-27
+  ['dmy', `${START}${DAY}[ /.-]${MONTH}\\.?[ /.-]${SHORT_YEAR}`],
+  // 12/05/27
+  ['dmy', `${START}(?<!\\w[/.]|[a-z]-)${DAY}[/.-]${DAY}[/.-]${SHORT_YEAR}`],
+  // 12 05 27, unless it is part of a longer group such as a phone number
+  ['dmy', '(?<![\\w/.-]|\\d )(\\d\\d) (\\d\\d) (\\d\\d)(?![ /.-]?\\d|\\w)'],
+].map(([order, source]) => ({order, pattern: new RegExp(source, 'g')}));
 
 /** The start of "del 1 al 15 de marzo de 2027" or "del 1 de marzo al 2 de…". */
 const ABBREVIATED_RANGE_START = new RegExp(
@@ -109,31 +103,30 @@ function findRangeStart(folded: string, end: PrintedDate): PrintedDate[] {
     : [];
 }
 
-/** Finds the calendar dates printed in `text`, in order of appearance. */
-export function findDates(text: string): PrintedDate[] {
-  const folded = foldText(text);
-  const dates: PrintedDate[] = [];
-  for (const {order, pattern} of FORMATS) {
-    // Masking stops a later format from matching part of a date already found.
-    const masked = dates.reduce(
-      (result, {start, end}) =>
-        result.slice(0, start) + '#'.repeat(end - start) + result.slice(end),
-      folded,
-    );
-    for (const match of masked.matchAll(pattern)) {
+function findMatches(folded: string): PrintedDate[] {
+  return FORMATS.flatMap(({order, pattern}) =>
+    [...folded.matchAll(pattern)].flatMap(match => {
       const getPart = (part: string): string => match[order.indexOf(part) + 1];
       const value = formatDate(
         parseYear(getPart('y')),
         parseMonth(getPart('m')),
         parseDigits(getPart('d')),
       );
-      if (value) {
-        const start = match.index;
-        dates.push({value, start, end: start + match[0].length});
-      }
+      const start = match.index;
+      return value ? [{value, start, end: start + match[0].length}] : [];
+    }),
+  );
+}
+
+/** Finds the calendar dates printed in `text`, in order of appearance. */
+export function findDates(text: string): PrintedDate[] {
+  const folded = foldText(text);
+  const dates: PrintedDate[] = [];
+  // Of overlapping matches the leftmost wins: another one spans two dates.
+  for (const date of findMatches(folded).sort((a, b) => a.start - b.start)) {
+    if (date.start >= (dates[dates.length - 1]?.end ?? 0)) {
+      dates.push(...findRangeStart(folded, date), date);
     }
   }
-  return dates
-    .sort((first, second) => first.start - second.start)
-    .flatMap(date => [...findRangeStart(folded, date), date]);
+  return dates;
 }

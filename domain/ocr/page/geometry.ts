@@ -13,7 +13,7 @@ export interface Box {
 const SLOPE_STEP = 0.004;
 /** 25 steps are about 5.7 degrees. */
 const MAX_SLOPE_STEPS = 25;
-const MAX_LINE_GAP_IN_HEIGHTS = 1.8;
+const MAX_LINE_GAP_IN_HEIGHTS = 2.4;
 
 function rotateFrame(frame: Frame, slope: number): Box {
   const centerY = frame.top + frame.height / 2;
@@ -30,6 +30,10 @@ function rotateFrame(frame: Frame, slope: number): Box {
   };
 }
 
+function getMedian(values: number[]): number {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
+}
+
 function scoreClustering(positions: number[], tolerance: number): number {
   const sorted = [...positions].sort((first, second) => first - second);
   return sorted
@@ -40,8 +44,7 @@ function scoreClustering(positions: number[], tolerance: number): number {
 
 /** Returns the slope at which rows and left margins align best. */
 function estimateSlope(frames: Frame[]): number {
-  const heights = frames.map(frame => frame.height).sort((a, b) => a - b);
-  const lineHeight = heights[Math.floor(heights.length / 2)];
+  const lineHeight = getMedian(frames.map(frame => frame.height));
   // Rotation cannot account for more than most of a frame's height.
   const maxSlope = Math.min(
     ...frames.map(frame => (0.8 * frame.height) / frame.width),
@@ -86,7 +89,24 @@ export function getBoxes(lines: TextLine[]): Box[] | null {
     return null;
   }
   const slope = estimateSlope(frames);
-  return frames.map(frame => rotateFrame(frame, slope));
+  const boxes = frames.map(frame => rotateFrame(frame, slope));
+  // A frame hugs its glyphs, so a line without descenders measures too low.
+  const minHeight = 0.8 * getMedian(boxes.map(box => box.height));
+  return boxes.map(box => ({...box, height: Math.max(box.height, minHeight)}));
+}
+
+export function mergeBoxes(boxes: Box[]): Box | null {
+  if (boxes.length === 0) {
+    return null;
+  }
+  const top = Math.min(...boxes.map(box => box.centerY - box.height / 2));
+  const bottom = Math.max(...boxes.map(box => box.centerY + box.height / 2));
+  return {
+    left: Math.min(...boxes.map(box => box.left)),
+    right: Math.max(...boxes.map(box => box.right)),
+    centerY: (top + bottom) / 2,
+    height: bottom - top,
+  };
 }
 
 export function isSameRow(first: Box, second: Box): boolean {
@@ -97,12 +117,16 @@ export function isSameRow(first: Box, second: Box): boolean {
 }
 
 /** True when `lower` is in the same column as `upper` and close beneath it. */
-export function isBeneath(lower: Box, upper: Box): boolean {
+export function isBeneath(
+  lower: Box,
+  upper: Box,
+  maxGapInHeights = MAX_LINE_GAP_IN_HEIGHTS,
+): boolean {
   const gap = lower.centerY - upper.centerY - (lower.height + upper.height) / 2;
   return (
     lower.centerY > upper.centerY &&
     !isSameRow(lower, upper) &&
-    gap < MAX_LINE_GAP_IN_HEIGHTS * Math.max(lower.height, upper.height) &&
+    gap < maxGapInHeights * Math.min(lower.height, upper.height) &&
     lower.left < upper.right &&
     upper.left < lower.right
   );

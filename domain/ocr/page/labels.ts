@@ -17,6 +17,8 @@ const LABELS = {
 export type LabelKind = keyof typeof LABELS;
 export type Label = Phrase<LabelKind>;
 
+const MIN_HEADER_LABEL_SHARE = 0.75;
+
 const findLabelPhrases = createPhraseFinder<LabelKind>(LABELS);
 
 /** Adjacent labels that read as one: first kind, second kind, resulting kind. */
@@ -34,6 +36,8 @@ const COMPOUNDS: [LabelKind, LabelKind, LabelKind][] = [
   ['invertedName', 'holder', 'invertedName'],
   ['invertedName', 'hunter', 'invertedName'],
   ['policyholder', 'hunter', 'hunter'],
+  ['hunter', 'number', 'memberNumber'],
+  ['number', 'hunter', 'memberNumber'],
 ];
 
 export function isDateLabel(label: Label): boolean {
@@ -53,6 +57,10 @@ function getCompoundKind(
   second: Label,
   separator: string,
 ): LabelKind | undefined {
+  // After a colon comes the value, as in "Compañía: Aseguradora del Sur".
+  if (separator.includes(':') && !isDateLabel(first) && !isNumberLabel(first)) {
+    return undefined;
+  }
   if (
     first.kind === second.kind ||
     (first.kind === 'date' && isDateLabel(second)) ||
@@ -88,11 +96,15 @@ export function findLabels(text: string): Label[] {
   }, []);
 }
 
-/** True when `text` consists of labels and holds no value. */
-export function hasOnlyLabels(text: string, labels: Label[]): boolean {
+/** True when `text` holds labels and no value. A header row may have unknown labels. */
+export function isCaptionText(text: string, labels: Label[]): boolean {
   const labelWordCount = labels.reduce(
     (sum, label) => sum + countWords(text.slice(label.start, label.end)),
     0,
   );
-  return labels.length > 0 && labelWordCount >= countWords(text);
+  const isHeaderRow = labels.length > 2 && !/\d\d|[:,]/.test(text);
+  const minLabelShare = isHeaderRow ? MIN_HEADER_LABEL_SHARE : 1;
+  return (
+    labels.length > 0 && labelWordCount >= minLabelShare * countWords(text)
+  );
 }

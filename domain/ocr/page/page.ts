@@ -1,7 +1,7 @@
 import type {TextLine} from '../../textLine';
 import {buildCells, type Cell} from './cells';
 import {isBeneath, isSameRow} from './geometry';
-import {findLabels, hasOnlyLabels, type Label} from './labels';
+import {findLabels, isCaptionText, type Label} from './labels';
 import {countWords} from './words';
 
 export interface Block extends Cell {
@@ -31,7 +31,7 @@ export function buildPage(lines: TextLine[]): Page {
     .filter(line => /[a-z\d]/i.test(line.text));
   return buildCells(cleanLines).map(cell => {
     const labels = findLabels(cell.text);
-    return {...cell, labels, isCaption: hasOnlyLabels(cell.text, labels)};
+    return {...cell, labels, isCaption: isCaptionText(cell.text, labels)};
   });
 }
 

@@ -79,8 +79,9 @@ export function createPhraseFinder<Kind extends string>(
         const kind = kindsByPhrase.get(
           spellings.slice(first, last + 1).join(' '),
         );
-        if (kind) {
-          phrases.push({kind, start: words[first].start, end: words[last].end});
+        const [{start}, {end}] = [words[first], words[last]];
+        if (kind && !text.slice(start, end).includes(':')) {
+          phrases.push({kind, start, end});
           first = last;
           break;
         }

@@ -39,8 +39,9 @@ export function isFieldLabel({block, label}: LabelOccurrence): boolean {
 }
 
 function getSequentialValueBlocks(page: Page, block: Block): Block[] {
+  const index = page.indexOf(block);
   if (!block.isCaption) {
-    return page.slice(page.indexOf(block) + 1).slice(0, 1);
+    return page.slice(index + 1, index + 2);
   }
   const {captions, values} = getCaptionRun(page, block);
   // Surplus captions are headings, and those precede the table.
@@ -49,7 +50,14 @@ function getSequentialValueBlocks(page: Page, block: Block): Block[] {
   const others = values
     .slice(0, captions.length)
     .filter(value => value !== aligned);
-  return aligned ? [aligned, ...others] : [];
+  // On a tilted photo, a value can be recognized just before its label.
+  const unclaimed = page
+    .slice(Math.max(0, index - 1), index)
+    .filter(
+      previous =>
+        previous.labels.length === 0 && index > 1 && !page[index - 2].isCaption,
+    );
+  return [...(aligned ? [aligned, ...others] : []), ...unclaimed];
 }
 
 /** Returns the blocks that may hold the value of the label that ends `block`. */

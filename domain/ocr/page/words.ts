@@ -9,9 +9,9 @@ export interface Word extends Span {
 
 /** Canonical word for "Nº", its spellings and its misreads. */
 const NUMBER_WORD = 'numero';
-const NUMBER_SPELLING = /^(?:n[o029eg]?|num|nums|nro|numero|zk|zenbakia)$/;
+const NUMBER_SPELLING = /^(?:n[o029egywlt]?|num|nums|nro|n.mero|zk|zenbakia)$/;
 const WORD_PATTERN =
-  /n\.?[°?*%"”“'’^]+[29o]?(?![a-z\d])|(?:[a-z]\.){2,}[a-z]?(?![a-z])|[a-z\d]+/g;
+  /n(?:\.?[°?*%"”“'’^]+[29o]?|\.[29o])(?![a-z\d])|(?:[a-z]\.){2,}[a-z]?(?![a-z])|[a-z\d]+/g;
 
 /** Omitted from word lists, so "fecha de pago" also matches "fecha pago". */
 const STOP_WORDS = new Set(

@@ -3,13 +3,14 @@ export const AUTHORITY_TERMS = {
   government: [
     'comunidad, junta, gobierno, principado, región de murcia, ciudad autónoma',
     'diputación, cabildo, generalitat, govern, consell, comunitat, xunta',
-    'foru aldundia, jaurlaritza, gobernua',
   ],
+  basqueGovernment: ['foru aldundia, jaurlaritza, gobernua'],
   department: [
     'consejería, conselleria, departamento, departament, dirección general',
     'delegación territorial, delegación provincial, servicio territorial, instituto',
   ],
   federation: ['federación, federació, federazioa'],
+  nationalFederation: ['federación española'],
   insurer: [
     'compañía, seguros, aseguradora, mutua, mutualidad, reaseguros, previsora',
     'assegurances, asseguradora, aseguruak, insurance, mutuasport, mapfre, allianz',

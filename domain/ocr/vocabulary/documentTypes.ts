@@ -29,12 +29,14 @@ export const TYPE_TITLES: Vocabulary<DocumentType> = {
     'autorización del coto, autorización de espera, autorización de aguardo',
     'tarjeta del coto, tarjeta de socio, tarjeta de caza, tarjeta de invitado',
     'carné de socio, carnet de socio, pase de caza, pase de invitado, pase diario',
+    'pase de montería, permiso de batida, permiso de montería, permiso de espera',
     'pase de temporada, permís de caça, autorització de caça, targeta de soci',
     'carnet de soci, tarxeta de socio, ehiza baimena, bazkide txartela',
   ],
   weaponGuide: ['guía de pertenencia, guía de arma, guia de pertinença'],
   weaponLicence: [
     'licencia de armas, licencia de arma, permiso de armas, llicència de armes',
+    'autorización temporal de uso de armas, autorización especial de armas',
   ],
   hunterExam: [
     'examen del cazador, examen de caza, certificado de aptitud, prueba de aptitud',
@@ -55,6 +57,15 @@ export const TYPE_TITLES: Vocabulary<DocumentType> = {
     'tarjeta sanitaria, certificado médico, informe de aptitud psicofísica',
     'tarjeta europea de armas, animales de compañía, cesión de arma',
     'cesión temporal, préstamo de arma',
+  ],
+};
+
+/** Issuers of a single type, whose cards often have no title. */
+export const TYPE_LETTERHEADS: Vocabulary<DocumentType> = {
+  federation: ['federación, federació, federazioa'],
+  insurance: ['seguros, aseguradora, mutua, assegurances'],
+  groundPermit: [
+    'sociedad de cazadores, club de cazadores, societat de caçadors, coto',
   ],
 };
 

@@ -24,7 +24,7 @@ export const DATE_LABELS = {
     'caducitat, venciment, fi, finalitza, caducidade, vencemento, remate, remata',
     'iraungitze, iraungitze data, iraungipen data, amaiera, amaiera data',
     'bukaera data, muga eguna, noiz arte, expiry, expiry date, date of expiry',
-    'valid until',
+    'valid until, card expiry',
   ],
   until: ['hasta, fins, fins al, fins a, ata'],
   validity: [
@@ -35,6 +35,7 @@ export const DATE_LABELS = {
   huntDay: [
     'válido solo el día, válido el día, válido para el día, válido únicamente el día',
     'día de caza, días de caza, fecha de caza, fecha de la cacería, día de la cacería',
+    'fechas de caza, fechas de la cacería, días de la cacería, fecha del permiso',
     'fecha de la montería, fecha de la batida, jornada, día autorizado',
     'días autorizados, fechas autorizadas, dia de caça, ehiza eguna',
   ],
@@ -51,6 +52,7 @@ export const DATE_LABELS = {
     'ley, decreto, orden, resolución, reglamento, convenio, publicado, publicada',
     'llei, decret, ordre, lei, orde, legea, boe, boja, docm, bocyl, dogc, dog, doe',
     'examen, prueba, pruebas, celebrado, celebrada, celebradas, convocatoria',
+    'subasta, adjudicación, caducó, prórroga, oponerse, anterior',
     'prova, proves, proba, probas, azterketa data, sorteo, solicitud, aprobado',
     'revista, revisión, visado, reconocimiento, inscrita, inscripción, alta',
     'antigüedad, residente, socio desde, federado desde, cliente desde',
@@ -74,7 +76,8 @@ export const NAME_LABELS = {
   holder: [
     'titular, persona titular, propietario, propietaria, interesado, interesada',
     'solicitante, sujeto pasivo, contribuyente, declarante, aspirante, alumno',
-    'propietari, titularra, holder',
+    'identificación del titular, propiedad, cliente, beneficiario del permiso',
+    'propietari, persoa titular, titularra, holder',
   ],
   fullName: [
     'nombre y apellidos, nombre completo, nom i cognoms, nome e apelidos',
@@ -83,6 +86,7 @@ export const NAME_LABELS = {
   invertedName: [
     'apellidos y nombre, apellidos y nombre o razón social, cognoms i nom',
     'apelidos e nome, abizenak eta izena, abizen izenak',
+    'apellidos nombres, surnames forenames',
   ],
   givenName: ['nombre, nom, nome, izena, name, given names'],
   surname: [
@@ -115,20 +119,19 @@ export const NUMBER_LABELS = {
     'póliza, póliza de seguro, póliza colectiva, contrato, pòlissa, poliza, policy',
   ],
   federationNumber: [
-    'licencia federativa, tarjeta federativa, número de federado, federado número',
-    'llicència federativa, targeta federativa, número de federat, licenza federativa',
+    'licencia federativa, tarjeta federativa, licencia deportiva',
+    'llicència federativa, targeta federativa, licenza federativa',
   ],
   cardNumber: ['tarjeta, carné, carnet, targeta, tarxeta, txartela, txartel'],
-  memberNumber: [
-    'número de socio, socio número, número de soci, bazkide número',
-  ],
+  memberNumber: ['número de afiliado, bazkide número'],
   permitNumber: [
     'permiso, permiso de caza, autorización, autorización de caza, pase',
     'permís, permís de caça, autorització, baimena, baimen',
   ],
   guideNumber: ['guía, guía de pertenencia'],
   certificateNumber: [
-    'certificado, diploma, registro, certificat, registre, rexistro, ziurtagiria',
+    'certificado, diploma, acreditación, registro',
+    'certificat, registre, rexistro, ziurtagiria',
   ],
   referenceNumber: [
     'expediente, referencia, ref, justificante, expedient, espedientea',
@@ -158,8 +161,8 @@ export const TEXT_LABELS = {
     'entidad titular, titular del acotado, titular do tecor, arrendatario',
   ],
   address: [
-    'domicilio, dirección postal, calle, avda, avenida, plaza, localidad, población',
-    'lugar de nacimiento, natural, vecino, vecina, domicili, adreça, enderezo, helbidea',
+    'domicilio, dirección postal, localidad, población',
+    'lugar de nacimiento, domicili, adreça, enderezo, helbidea',
   ],
   otherText: [
     'clase, tipo, categoría, modalidad, importe, prima, total, sexo, nacionalidad',
@@ -167,6 +170,7 @@ export const TEXT_LABELS = {
     'cupo, marca, calibre, arma, firma, concepto, observaciones, ámbito, resultado',
     'calificación, mediador, agente, presidente, secretario, fdo, hijo a, raza',
     'nombre del coto, nombre del animal, nombre del padre, forma de pago',
-    'classe, tipus, modalitat, import, modalidade, mota, sex, nationality',
+    'classe, tipus, modalitat, import, modalidade, sex, nationality',
+    'sociedad, suplemento, ramo, zona, lugar, estado, cuota, delegación',
   ],
 };

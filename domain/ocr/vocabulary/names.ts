@@ -12,7 +12,12 @@ export const GIVEN_NAMES = [
   'isabel josefa laura lucia luisa maria marta mercedes nuria patricia paula pilar',
   'raquel rocio rosa sara silvia sofia teresa antoni jaume joan jordi josep marc',
   'montserrat oriol pere xavier anxo brais uxia xoan xose aitor ane iker inaki jon',
-  'mikel unai',
+  'mikel unai agusti alvar amparo anselmo arturo aurelio belen bernardo celia',
+  'clara cristian eladio emiliano ernesto esther eusebio federico florencio gema',
+  'gerardo gloria hector higinio inmaculada isidro jacinto jeronimo josefina',
+  'juana leandro lidia lorena manuela marcelino marcelo margarita matias maximo',
+  'moises monica natalia noelia rosario sandra saturnino sonia susana teodoro',
+  'valentin veronica victoriano virginia yolanda',
 ];
 
 /** Words that show that a value is an organization or a heading, not a person. */
@@ -20,5 +25,5 @@ export const NON_PERSON_WORDS = [
   'sociedad societat sociedade club asociacion junta ayuntamiento federacion',
   'gobierno comunidad consejeria direccion ministerio guardia seguro seguros mutua',
   'compania sl sa coto finca caza caca cazadores licencia permiso tarjeta documento',
-  'certificado datos muestra espana responsabilidad',
+  'certificado datos fecha servicio delegacion departamento seccion oficina responsabilidad',
 ];
