@@ -32,16 +32,13 @@ function readDocument(bytes: Uint8Array, builder: GroundFileBuilder): void {
   }
 }
 
-/** Undecodable bytes in text that is not imported are harmless. */
-function assertNamesDecoded({stands}: GroundFile): void {
-  const standIndex = stands.findIndex(stand =>
-    stand.name?.includes(REPLACEMENT_CHARACTER),
-  );
-  if (standIndex !== -1) {
-    throw new GroundFileError(
-      'invalidEncoding',
-      `stands[${standIndex}].name is not valid in the declared encoding`,
-    );
+/** Invalid bytes matter only when they reach the name of a stand. */
+function assertNamesDecoded(
+  {stands}: GroundFile,
+  documents: Uint8Array[],
+): void {
+  if (stands.some(stand => stand.name?.includes(REPLACEMENT_CHARACTER))) {
+    documents.forEach(document => decodeText(document, {fatal: true}));
   }
 }
 
@@ -65,6 +62,6 @@ export function parseGroundFile(bytes: Uint8Array): GroundFile {
   const documents = isZip ? extractKmlEntries(bytes) : [bytes];
   const builder = new GroundFileBuilder();
   documents.forEach(document => readDocument(document, builder));
-  assertNamesDecoded(builder.result);
+  assertNamesDecoded(builder.result, documents);
   return builder.result;
 }

@@ -4,8 +4,8 @@ export function isSamePosition(first: Position, second: Position): boolean {
   return first[0] === second[0] && first[1] === second[1];
 }
 
-export function isClosedLine(line: Position[]): boolean {
-  return line.length > 1 && isSamePosition(line[0], line[line.length - 1]);
+export function isRing(line: Position[]): boolean {
+  return line.length > 3 && isSamePosition(line[0], line[line.length - 1]);
 }
 
 function hasThreeDistinctPositions(line: Position[]): boolean {
@@ -32,6 +32,6 @@ export function buildPolygon(rings: Position[][]): Polygon | null {
     type: 'Polygon',
     coordinates: rings
       .filter(hasThreeDistinctPositions)
-      .map(ring => (isClosedLine(ring) ? ring : [...ring, ring[0]])),
+      .map(ring => (isRing(ring) ? ring : [...ring, ring[0]])),
   };
 }

@@ -1,7 +1,7 @@
 import type {Polygon, Position} from 'geojson';
 import type {LatLng} from '../coordinates';
 import {GroundFileError, MAX_STAND_COUNT} from '../GroundFileError';
-import {buildPolygon, isClosedLine} from '../polygon';
+import {buildPolygon, isRing} from '../polygon';
 
 export interface ImportedStand extends LatLng {
   name: string | null;
@@ -27,7 +27,9 @@ export class GroundFileBuilder {
 
   addStand(name: string | null, [lng, lat]: Position): void {
     assertStandCount(this.result.stands.length + 1);
-    this.result.stands.push({name: name?.trim() || null, lat, lng});
+    // Conversions from fixed-width dBASE fields leave NUL padding.
+    const trimmedName = name?.replaceAll('\0', '').trim();
+    this.result.stands.push({name: trimmedName || null, lat, lng});
   }
 
   addPolygon(rings: Position[][]): void {
@@ -41,12 +43,9 @@ export class GroundFileBuilder {
     this.addPolygon([segments.flat()]);
   }
 
-  /** A multi-line holds either separate outlines or the segments of a track. */
+  /** In a multi-line, each ring is an outline, and the rest form one track. */
   addLines(lines: Position[][]): void {
-    if (lines.every(isClosedLine)) {
-      lines.forEach(line => this.addPolygon([line]));
-    } else {
-      this.addTrack(lines);
-    }
+    lines.filter(isRing).forEach(ring => this.addPolygon([ring]));
+    this.addTrack(lines.filter(line => !isRing(line)));
   }
 }

@@ -1,6 +1,7 @@
 import {
+  getBOMEncoding,
   isomorphicDecode,
-  legacyHookDecode,
+  TextDecoder,
 } from '@exodus/bytes/encoding-lite.js';
 import {GroundFileError} from '../GroundFileError';
 
@@ -14,15 +15,21 @@ function getDeclaredEncoding(bytes: Uint8Array): string {
   return label === undefined || /^utf-16/i.test(label) ? 'utf-8' : label;
 }
 
-/** A byte order mark takes precedence over the XML declaration. */
-export function decodeText(bytes: Uint8Array): string {
-  const encoding = getDeclaredEncoding(bytes);
+/**
+ * A byte order mark takes precedence over the XML declaration. Invalid bytes
+ * become U+FFFD, or throw when `options.fatal` is set.
+ */
+export function decodeText(
+  bytes: Uint8Array,
+  options: {fatal?: boolean} = {},
+): string {
+  const encoding = getBOMEncoding(bytes) ?? getDeclaredEncoding(bytes);
   try {
-    return legacyHookDecode(bytes, encoding);
-  } catch {
+    return new TextDecoder(encoding, options).decode(bytes);
+  } catch (error) {
     throw new GroundFileError(
       'invalidEncoding',
-      `encoding "${encoding}" is not supported`,
+      `cannot decode text as "${encoding}": ${error}`,
     );
   }
 }

@@ -5,12 +5,16 @@ import {GroundFileError} from '../GroundFileError';
 const DEGREES_TOLERANCE = 1e-6;
 const MAX_ANGLE_DEGREES = 360;
 
+/** Programs that format numbers in a Spanish locale write a decimal comma. */
+function parseDecimal(text: string): number {
+  if (text.trim() === '') {
+    return NaN;
+  }
+  return Number(text.includes(',') ? text.replace(',', '.') : text);
+}
+
 export function parseCoordinate(value: unknown): number {
-  // Programs that format numbers in a Spanish locale write a decimal comma.
-  const coordinate =
-    typeof value === 'string' && value.trim() !== ''
-      ? Number(value.replace(',', '.'))
-      : value;
+  const coordinate = typeof value === 'string' ? parseDecimal(value) : value;
   if (typeof coordinate !== 'number' || !Number.isFinite(coordinate)) {
     throw new GroundFileError(
       'invalidCoordinates',

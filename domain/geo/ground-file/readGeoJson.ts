@@ -12,7 +12,7 @@ const NAME_PROPERTIES = ['name', 'nombre'];
 interface Context {
   builder: GroundFileBuilder;
   convertPosition: PositionConverter;
-  properties: unknown;
+  name: string | null;
   depth: number;
 }
 
@@ -57,10 +57,9 @@ function readLines(value: unknown, context: Context): Position[][] {
 }
 
 function readStands(points: unknown[], context: Context): void {
-  const name = getName(context.properties);
   const nonEmptyPoints = points.filter(point => toArray(point).length > 0);
   readLine(nonEmptyPoints, context).forEach(position =>
-    context.builder.addStand(name, position),
+    context.builder.addStand(context.name, position),
   );
 }
 
@@ -92,7 +91,7 @@ function readObject(object: JsonObject, context: Context): void {
     case 'feature':
       return readChildren([object.geometry], {
         ...context,
-        properties: object.properties,
+        name: getName(object.properties),
       });
     case 'geometrycollection':
       return readChildren(object.geometries, context);
@@ -138,7 +137,7 @@ export function readGeoJson(text: string, builder: GroundFileBuilder): void {
   readChildren(roots, {
     builder,
     convertPosition: toGeographicPosition,
-    properties: null,
+    name: null,
     depth: 0,
   });
 }

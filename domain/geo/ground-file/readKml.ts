@@ -3,7 +3,6 @@ import type {GroundFileBuilder} from './GroundFileBuilder';
 import {parseKmlCoordinates} from './parseKmlCoordinates';
 import {parsePosition} from './positions';
 import {
-  decodeRawText,
   findDescendants,
   getChildren,
   getChildText,
@@ -26,7 +25,7 @@ const GEOMETRY_TAGS = [
 
 function readLines(element: XmlNode): Position[][] {
   return findDescendants(element, ['coordinates']).map(coordinates =>
-    parseKmlCoordinates(decodeRawText(coordinates)),
+    parseKmlCoordinates(getText(coordinates)),
   );
 }
 

@@ -88,14 +88,6 @@ export function getChildText(node: XmlNode, tagName: string): string | null {
   return child ? getText(child) : null;
 }
 
-/** Returns the text of a RAW_TAGS element, resolving any CDATA or entity. */
-export function decodeRawText(node: XmlNode): string {
-  const rawText = getText(node);
-  return /[<&]/.test(rawText)
-    ? getText(parseNodes(`<text>${rawText}</text>`, {})[0])
-    : rawText;
-}
-
 /** Returns the root element, whose tag name is one of `rootTagNames`. */
 export function parseXml(text: string, rootTagNames: string[]): XmlNode {
   let standCount = 0;
