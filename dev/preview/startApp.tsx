@@ -15,10 +15,12 @@ export async function startApp(container: HTMLElement): Promise<void> {
   const services = createPreviewServices(settings);
   const {appState, clock, navigation} = services;
 
-  const {pendingRecords} = settings.get();
+  const {pendingRecords, storageFault} = settings.get();
   if (pendingRecords.length > 0) {
-    settings.update({pendingRecords: []});
+    // A simulated fault applies to the app, not to saving the samples.
+    settings.update({pendingRecords: [], storageFault: 'none'});
     await saveSampleRecords(services, pendingRecords);
+    settings.update({storageFault});
   }
 
   const {store} = registerApp(services);

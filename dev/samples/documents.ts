@@ -70,7 +70,7 @@ export function getSampleDocuments(
       ...defaults,
       id: getSampleId(5),
       type: 'idCard',
-      number: '12345678Z',
+      number: '11111111H',
       authority: 'Ministerio del Interior',
       issueDate: shiftDate(today, -2130),
       expiryDate: shiftDate(today, 1522),

@@ -17,7 +17,7 @@ const DESIGNS: Record<DocumentType, {heading: string; color: string}> = {
   groundPermit: {heading: 'PERMISO DE COTO', color: '#55672B'},
   weaponLicence: {heading: 'LICENCIA DE ARMAS', color: '#44505C'},
   weaponGuide: {heading: 'GUÍA DE PERTENENCIA', color: '#6E5A30'},
-  idCard: {heading: 'DNI', color: '#574F75'},
+  idCard: {heading: 'DOCUMENTO NACIONAL DE IDENTIDAD', color: '#574F75'},
   federation: {heading: 'TARJETA FEDERATIVA', color: '#26666B'},
   hunterExam: {heading: 'EXAMEN DEL CAZADOR', color: '#7A4A66'},
   other: {heading: 'DOCUMENTO', color: '#5A645C'},
@@ -139,11 +139,12 @@ export async function drawDocument(
   context.fillRect(0, 0, CARD.width, HEADER_HEIGHT);
   context.fillStyle = '#FFFFFF';
   context.letterSpacing = '4px';
+  const title = side === 'front' ? heading : 'CONDICIONES';
   drawText(
     context,
-    side === 'front' ? heading : 'CONDICIONES',
-    '64px Figtree-Bold',
-    104,
+    title,
+    `${title.length > 20 ? 42 : 64}px Figtree-Bold`,
+    100,
   );
   context.font = '36px Figtree-Bold';
   context.fillText('MUESTRA', 1030, 94);

@@ -61,11 +61,11 @@ export function NavigationHost({
     .at(-1);
 
   const renderStack = ({kind, key, screens}: Stack): JSX.Element[] =>
-    screens.map(entry => {
+    screens.map((entry, index) => {
       const isActive = entry === activeScreen;
       const classNames = [
         'layer',
-        kind === 'root' || kind === 'modal' ? 'opaque' : '',
+        kind === 'root' || kind === 'modal' || index > 0 ? 'opaque' : '',
         visibleScreens.includes(entry) ? '' : 'covered',
       ];
       return (

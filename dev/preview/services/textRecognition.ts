@@ -1,4 +1,4 @@
-import type {Line, Worker} from 'tesseract.js';
+import type {Line, Word, Worker} from 'tesseract.js';
 import type {TextLine} from '../../../domain/textLine';
 import type {TextRecognitionService} from '../../../services/media';
 import {createBlob} from '../../samples/canvas';
@@ -12,18 +12,38 @@ async function startWorker(): Promise<Worker> {
     langPath: baseUrl,
     cacheMethod: 'none',
   });
-  // Like the phone's recogniser, this mode returns each field as its own line.
+  // The sparse modes skip light text on a dark band, such as a card's heading.
   await worker.setParameters({
-    tessedit_pageseg_mode: PSM.SPARSE_TEXT,
+    tessedit_pageseg_mode: PSM.AUTO,
     user_defined_dpi: '300',
   });
   return worker;
 }
 
-function toTextLine({text, bbox: {x0, y0, x1, y1}}: Line): TextLine {
+/** Tesseract joins columns into one line, which the phone's recogniser does not. */
+function splitColumns({words, rowAttributes}: Line): Word[][] {
+  const maxGap = 1.5 * rowAttributes.rowHeight;
+  const columns: Word[][] = [];
+  words.forEach((word, index) => {
+    if (index === 0 || word.bbox.x0 - words[index - 1].bbox.x1 > maxGap) {
+      columns.push([]);
+    }
+    columns[columns.length - 1].push(word);
+  });
+  return columns;
+}
+
+function toTextLine(words: Word[]): TextLine {
+  const left = words[0].bbox.x0;
+  const top = Math.min(...words.map(({bbox}) => bbox.y0));
   return {
-    text: text.trim(),
-    frame: {left: x0, top: y0, width: x1 - x0, height: y1 - y0},
+    text: words.map(({text}) => text).join(' '),
+    frame: {
+      left,
+      top,
+      width: Math.max(...words.map(({bbox}) => bbox.x1)) - left,
+      height: Math.max(...words.map(({bbox}) => bbox.y1)) - top,
+    },
   };
 }
 
@@ -41,7 +61,9 @@ export function createTextRecognitionService(): TextRecognitionService {
       return (data.blocks ?? [])
         .flatMap(block => block.paragraphs)
         .flatMap(paragraph => paragraph.lines)
-        .map(toTextLine);
+        .flatMap(splitColumns)
+        .map(toTextLine)
+        .filter(({text}) => /[\p{L}\d]/u.test(text));
     },
   };
 }

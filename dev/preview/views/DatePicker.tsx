@@ -4,6 +4,12 @@ import {parseISO} from 'date-fns/parseISO';
 import type {JSX} from 'react';
 import type {DatePickerProps} from '../../../services/views';
 
+/** The input follows the browser's language, so the value is also shown in Spanish. */
+const FORMATS = {
+  date: new Intl.DateTimeFormat('es-ES', {dateStyle: 'long'}),
+  time: new Intl.DateTimeFormat('es-ES', {timeStyle: 'short'}),
+};
+
 export function DatePicker({
   mode,
   value,
@@ -24,15 +30,17 @@ export function DatePicker({
     }
   };
 
-  // Uncontrolled, because a half-typed date has no value to render.
+  // The input is uncontrolled, because a half-typed date has no value to render.
   return (
-    <input
-      className="date-picker"
-      style={{colorScheme}}
-      type={mode}
-      aria-label={accessibilityLabel}
-      defaultValue={parts[mode]}
-      onChange={event => handleChange(event.target.value)}
-    />
+    <div className="date-picker" style={{colorScheme}}>
+      <span aria-hidden>{FORMATS[mode].format(value)}</span>
+      <input
+        type={mode}
+        aria-label={accessibilityLabel}
+        defaultValue={parts[mode]}
+        onClick={event => event.currentTarget.showPicker()}
+        onChange={event => handleChange(event.target.value)}
+      />
+    </div>
   );
 }

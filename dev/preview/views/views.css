@@ -57,16 +57,25 @@
 }
 
 .date-picker {
-  align-self: center;
-  box-sizing: border-box;
-  width: 240px;
-  height: 56px;
+  display: grid;
+  align-self: stretch;
   margin: 24px 0;
+  color: light-dark(#111, #fff);
+  font: 22px/56px 'Figtree-SemiBold';
+  text-align: center;
+}
+
+.date-picker > * {
+  grid-area: 1 / 1;
   padding: 0 20px;
   border: 0;
   border-radius: 12px;
-  background: rgb(128 128 128 / 14%);
-  font: 22px 'Figtree-SemiBold';
+  background: light-dark(#ececee, #2f3731);
+  font: inherit;
+}
+
+.date-picker input:not(:focus) {
+  opacity: 0;
 }
 
 .pager {
