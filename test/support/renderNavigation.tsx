@@ -8,6 +8,12 @@ import {
   VISIBLE_SCREEN_TEST_ID,
 } from 'react-native-navigation/Mock';
 
+// The Mock calls the deprecated connect(), which warns and returns observer.
+jest.mock('remx', () => {
+  const remx = jest.requireActual('remx');
+  return {...remx, connect: () => remx.observer};
+});
+
 export type TestElement = Parameters<typeof within>[0];
 
 const LAUNCH_SCREEN = 'LaunchScreen';
