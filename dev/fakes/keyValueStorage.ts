@@ -1,6 +1,9 @@
 import type {KeyValueStorage} from '../../services/storage';
 import {createStorageFaults, type StorageFaults} from './storageFaults';
 
+/** SQLite's limit on bound variables, up to Android 11. */
+const MAX_SET_MANY_ENTRIES = 999;
+
 export interface FakeKeyValueStorage extends KeyValueStorage {
   /** The stored data. Editing it bypasses `faults` and `writeCount`. */
   entries: Map<string, string>;
@@ -16,6 +19,12 @@ export function createFakeKeyValueStorage(
   const entries = new Map<string, string>();
 
   async function setMany(values: Record<string, string>): Promise<void> {
+    const entryCount = Object.keys(values).length;
+    if (entryCount > MAX_SET_MANY_ENTRIES) {
+      throw new RangeError(
+        `entryCount ${entryCount} exceeds MAX_SET_MANY_ENTRIES ${MAX_SET_MANY_ENTRIES}`,
+      );
+    }
     await faults.checkWrite('store');
     Object.entries(values).forEach(([key, value]) => entries.set(key, value));
     storage.writeCount += 1;
