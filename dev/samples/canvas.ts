@@ -8,7 +8,10 @@ export function createCanvasContext({width, height}: Size): CanvasContext {
     Math.max(Math.round(width), 1),
     Math.max(Math.round(height), 1),
   );
-  const context = canvas.getContext('2d') as CanvasContext;
+  // Every canvas is read back for encoding, which is slow from the GPU.
+  const context = canvas.getContext('2d', {
+    willReadFrequently: true,
+  }) as CanvasContext;
   context.fillStyle = '#FFFFFF';
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.imageSmoothingQuality = 'high';

@@ -25,19 +25,20 @@ export function TabBar({
     <div className="tab-bar" role="tablist">
       {tabs.map(({name, label, icon}) => {
         const isSelected = name === selectedName;
-        const Icon = isSelected ? IconFill : IconOutline;
+        const iconProps = {name: GLYPH_NAMES[icon], size: 26, color: 'inherit'};
         return (
           <button
             key={name}
             role="tab"
             aria-selected={isSelected}
             onClick={() => onSelect(name)}>
-            <Icon
-              aria-hidden
-              name={GLYPH_NAMES[icon]}
-              size={26}
-              color="inherit"
-            />
+            <span aria-hidden>
+              {isSelected ? (
+                <IconFill {...iconProps} />
+              ) : (
+                <IconOutline {...iconProps} />
+              )}
+            </span>
             {label}
           </button>
         );

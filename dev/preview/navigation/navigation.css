@@ -43,6 +43,10 @@
   cursor: pointer;
 }
 
+.tab-bar span {
+  display: flex;
+}
+
 .tab-bar button[aria-selected='true'] {
   color: var(--selected-tab);
   font-family: 'Figtree-Bold';

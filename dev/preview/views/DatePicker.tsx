@@ -23,8 +23,8 @@ export function DatePicker({
   };
 
   const handleChange = (text: string): void => {
-    const {date, time} = {...parts, [mode]: text};
-    const newValue = parseISO(`${date}T${time}`);
+    const newParts = {...parts, [mode]: text};
+    const newValue = parseISO(`${newParts.date}T${newParts.time}`);
     if (text !== '' && isValid(newValue)) {
       onChange(newValue);
     }

@@ -77,6 +77,7 @@ export function createBaseConfig(options: ConfigOptions): PlaywrightTestConfig {
           '--disable-background-networking',
           '--disable-component-update',
           '--disable-domain-reliability',
+          '--disable-gpu',
           '--disable-sync',
           '--no-pings',
           '--lang=es-ES',
