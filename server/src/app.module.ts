@@ -14,6 +14,7 @@ import {
   createThrottlerOptions,
   RateLimitGuard,
 } from './http/rate-limit.guard.js';
+import {ShutdownDeadline} from './http/shutdown-deadline.js';
 import {validationPipe} from './http/validation.js';
 import {KeysModule} from './keys/keys.module.js';
 import {SyncModule} from './sync/sync.module.js';
@@ -35,6 +36,7 @@ import {SyncModule} from './sync/sync.module.js';
     CleanupModule,
   ],
   providers: [
+    ShutdownDeadline,
     {provide: APP_FILTER, useClass: ApiErrorFilter},
     {provide: APP_PIPE, useValue: validationPipe},
     // Guards run in this order, and the rate limit reads the session.

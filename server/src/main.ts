@@ -35,7 +35,9 @@ await runCommand(async () => {
       }),
     },
   });
-  const app = await createApp(appModule, new ConsoleLogger({json: true}));
+  const logger = new ConsoleLogger({json: true});
+  const app = await createApp(appModule, logger);
   enableGracefulShutdown(app);
   await app.listen(environment.PORT);
+  logger.log(`Listening on port ${environment.PORT}`);
 });

@@ -54,7 +54,12 @@ export class CleanupService implements OnApplicationBootstrap, OnModuleDestroy {
       if (this.isShuttingDown) {
         break;
       }
-      fileCount += await this.filesService.deleteUnreferencedFiles(userId);
+      try {
+        fileCount += await this.filesService.deleteUnreferencedFiles(userId);
+      } catch (error) {
+        // The account may have been deleted since it was listed.
+        this.logger.warn(`Clean-up skipped a user: ${describeError(error)}`);
+      }
     }
     return fileCount;
   }

@@ -11,10 +11,11 @@ export function logRequest(
 ): void {
   const startedAt = performance.now();
   response.once('close', () => {
+    const isAborted = request.readableAborted || !response.writableFinished;
     logger.log({
       method: request.method,
       route: request.route?.path,
-      statusCode: response.writableFinished ? response.statusCode : 'aborted',
+      statusCode: isAborted ? 'aborted' : response.statusCode,
       errorCode: response.locals.errorCode,
       durationMs: Math.round(performance.now() - startedAt),
     });
