@@ -159,13 +159,14 @@ export class EntryStore {
   private async getDocumentIndexUpdate(
     entries: Entry[],
   ): Promise<Record<string, string>> {
-    const writtenIds = entries
+    const addedIds = entries
       .filter(({recordKind}) => recordKind === 'document')
+      .filter(entry => !this.summaries.has(getRecordKey(entry)))
       .map(({id}) => id);
-    if (writtenIds.length === 0) {
+    if (addedIds.length === 0) {
       return {};
     }
-    const ids = new Set([...(await this.listIds('document')), ...writtenIds]);
+    const ids = new Set([...(await this.listIds('document')), ...addedIds]);
     return {[METADATA_KEYS.documentIds]: JSON.stringify([...ids])};
   }
 }

@@ -1,10 +1,11 @@
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {AppError, hasErrorCode} from '../domain/errors';
+import {splitIntoBatches} from './batches';
 import {createKey} from './encryption';
 import type {StorageServices} from './storageContext';
 import {isRecordKey, KEYSTORE_KEYS, METADATA_KEYS} from './storageKeys';
 
-/** A full disk must prevent neither opening nor wiping, and both are safe without the flag. */
+/** A full disk must not prevent opening or wiping: both are safe without a flag. */
 async function setFlag(
   {keyValueStorage}: StorageServices,
   key: string,
@@ -25,9 +26,10 @@ export async function wipeStorage(services: StorageServices): Promise<void> {
   await secureStorage.removeItem(KEYSTORE_KEYS.session);
   await secureStorage.removeItem(KEYSTORE_KEYS.accountKey);
   const keys = await keyValueStorage.getAllKeys();
-  await keyValueStorage.removeMany(
-    keys.filter(key => key !== METADATA_KEYS.isWiping),
-  );
+  const removedKeys = keys.filter(key => key !== METADATA_KEYS.isWiping);
+  for (const batch of splitIntoBatches(removedKeys)) {
+    await keyValueStorage.removeMany(batch);
+  }
   for (const name of await fileSystem.files.list('')) {
     await fileSystem.files.remove(name);
   }

@@ -49,7 +49,7 @@ export class SyncScheduler {
     this.syncController?.abort();
     this.commandController.abort();
     this.commandController = new AbortController();
-    await this.lock(() => undefined);
+    await this.lock(() => this.callbacks.onBusyChange(this.hasQueuedSync));
   }
 
   /** Resolves at the end of a sync that starts after this call. */
@@ -66,7 +66,7 @@ export class SyncScheduler {
   async runCommand<Result>(command: () => Promise<Result>): Promise<Result> {
     this.commandCount += 1;
     this.syncController?.abort();
-    this.callbacks.onBusyChange(true);
+    this.callbacks.onBusyChange(this.isStarted);
     try {
       return await this.lock(command);
     } finally {

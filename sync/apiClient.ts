@@ -42,10 +42,11 @@ function getErrorCode(error: unknown): ApiErrorCode {
   if (!response) {
     return 'no_response';
   }
-  return (
-    getResponseCode(response) ??
-    (response.status === 401 ? 'session_invalid' : 'unexpected_response')
-  );
+  const isSessionRefused =
+    response.status === 401 && response.config.headers.has('Authorization');
+  return isSessionRefused
+    ? 'session_invalid'
+    : getResponseCode(response) ?? 'unexpected_response';
 }
 
 function ignoreErrorCode(code: ApiErrorCode): (error: unknown) => null {
