@@ -25,6 +25,7 @@ const VARIANTS = {
   destructive: {content: 'error', background: 'errorContainer'},
   accent: {content: 'onAccent', background: 'accent'},
   onBrand: {content: 'black', background: 'white'},
+  black: {content: 'white', background: 'black'},
   onBrandSecondary: {content: 'onBrand', border: 'onBrandSecondary'},
 } satisfies Record<string, VariantColors>;
 

@@ -46,3 +46,22 @@ export function startEntitlementRefresh(): AppThunk<Unsubscribe> {
     return dispatch(watchForeground(refreshEntitlement));
   };
 }
+
+/** Resolves false when the user cancels. A failure leaves the plan unchanged. */
+export function purchaseProduct(productId: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, {billing}) => {
+    const entitlement = await billing.purchase(productId);
+    if (entitlement) {
+      dispatch(setEntitlement(entitlement));
+    }
+    return entitlement !== null;
+  };
+}
+
+/** Resolves false when the store account has no active plan. */
+export function restorePurchases(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, {billing}) => {
+    dispatch(setEntitlement(await billing.restore()));
+    return selectPlan(getState()) !== 'free';
+  };
+}

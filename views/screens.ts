@@ -8,6 +8,7 @@ import * as groundScreens from './grounds/screens';
 import * as homeScreens from './home/screens';
 import * as huntScreens from './hunts/screens';
 import * as inspectionScreens from './inspection/screens';
+import * as legalScreens from './legal/screens';
 import * as lockScreens from './lock/screens';
 import * as mapScreens from './map/screens';
 import * as paywallScreens from './paywall/screens';
@@ -27,6 +28,7 @@ export const SCREENS = [
   homeScreens,
   huntScreens,
   inspectionScreens,
+  legalScreens,
   lockScreens,
   mapScreens,
   paywallScreens,

@@ -19,6 +19,8 @@ interface Props<Values> {
   /** Defaults to whether the values differ from the initial ones. */
   hasUnsavedChanges?: boolean;
   submitLabel?: string;
+  /** For a failure that `onSubmit` reports without rejecting. */
+  submitError?: string;
   children: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function FormScreen<Values>({
   form,
   hasUnsavedChanges = form.dirty,
   submitLabel,
+  submitError,
   children,
 }: Props<Values>): ReactElement {
   const {formatMessage} = useIntl();
@@ -61,6 +64,7 @@ export function FormScreen<Values>({
           message={saveError}
         />
       )}
+      {submitError && <Banner tone="error" message={submitError} />}
       {form.submitCount > 0 && !form.isValid && (
         <AppText role="alert" variant="detailStrong" color="error" isCentered>
           {formatMessage(messages.invalidForm)}

@@ -7,6 +7,7 @@ import {Touchable} from '../../components/Touchable';
 import {FREE_DOCUMENT_LIMIT} from '../../domain/plans/plan';
 import {useNavigation} from '../../helpers/navigation';
 import {createUseStyles} from '../../helpers/styles';
+import {getPlanName} from '../../i18n/plans';
 import {selectDocumentCount} from '../../store/documents';
 import {useAppSelector} from '../../store/hooks';
 import {selectPlan} from '../../store/plan';
@@ -26,9 +27,7 @@ export function PlanCard(): ReactElement {
         onPress={() => navigation.open(paywallScreen)}
         style={styles.content}>
         <View style={styles.summary}>
-          <AppText variant="bodyStrong">
-            {formatMessage(messages[plan])}
-          </AppText>
+          <AppText variant="bodyStrong">{getPlanName(plan)}</AppText>
           <AppText variant="detail" color="textSecondary">
             {formatMessage(
               isFree ? messages.documentsOfLimit : messages.documentCount,

@@ -6,13 +6,15 @@ import {BrandScreen} from '../../components/BrandScreen';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {Logo} from '../../components/Logo';
+import {useNavigation} from '../../helpers/navigation';
 import {createUseStyles} from '../../helpers/styles';
 import {FIELD_RADIUS} from '../../helpers/theme';
 import {useIsCompact} from '../../helpers/useIsCompact';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useAppDispatch} from '../../store/hooks';
 import {completeWelcome} from '../../store/settings';
-import {WelcomeSignInButton} from '../account/WelcomeSignInButton';
+import {accountSetupScreen} from '../account/screens';
+import {SignInButton} from '../account/SignInButton';
 import {messages} from './messages';
 
 const BENEFITS = [
@@ -33,11 +35,15 @@ export function Welcome(): ReactElement {
   const styles = useStyles();
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const isCompact = useIsCompact();
 
   const actions = (
     <>
-      <WelcomeSignInButton />
+      <SignInButton
+        isOnBrand
+        onSignedIn={() => navigation.open(accountSetupScreen)}
+      />
       <Button
         variant="onBrandSecondary"
         label={formatMessage(messages.continueWithoutAccount)}
