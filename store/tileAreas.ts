@@ -1,11 +1,12 @@
 import {createSlice} from '@reduxjs/toolkit';
+import type {TileArea} from '../domain/geo/tileArea';
 import type {Unsubscribe} from '../services/subscription';
 import type {RootState} from './store';
 import type {AppThunk} from './thunk';
 
 const tileAreasSlice = createSlice({
   name: 'tileAreas',
-  initialState: {},
+  initialState: {areas: [] as TileArea[]},
   reducers: {},
 });
 
@@ -29,4 +30,13 @@ export function selectIsGroundDownloaded(
 
 export function selectDownloadedBytes(_state: RootState): number {
   return 0;
+}
+
+export function selectReadyArea(
+  state: RootState,
+  groundId: string | undefined,
+): TileArea | undefined {
+  return state.tileAreas.areas.find(
+    area => area.groundId === groundId && area.state === 'ready',
+  );
 }

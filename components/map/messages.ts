@@ -1,0 +1,17 @@
+import {createMessages} from '../../i18n/createMessages';
+
+export const messages = createMessages('mapView', {
+  hiddenStands: 'Acerca el mapa para ver más puestos',
+  meetingPoint: 'Punto de encuentro',
+  numberedStand: 'Puesto {number}',
+  ownStand: 'Tu puesto',
+  ownNamedStand: 'Tu puesto: {name}',
+  ownNumberedStand: 'Tu puesto: el {number}',
+  position: 'Tu posición',
+  permissionDeniedTitle: 'Sin permiso de ubicación',
+  permissionDeniedMessage: 'Dáselo a Morral en los ajustes del móvil.',
+  locationOffTitle: 'Ubicación apagada',
+  locationOffMessage: 'Enciéndela en los ajustes del móvil.',
+  searchingTitle: 'Buscando señal GPS…',
+  searchingMessage: 'Sal a cielo abierto. Sin cobertura tarda un poco más.',
+});

@@ -1,0 +1,71 @@
+import type {Position as GeoJsonPosition} from 'geojson';
+import type {Boundary, LatLng} from '../../domain/geo/coordinates';
+import type {Stand} from '../../domain/grounds/ground';
+import {intl} from '../../i18n/intl';
+import type {MapMarker, MapPolygon} from '../../services/map';
+import {mapColors} from './mapColors';
+import {messages} from './messages';
+import {
+  formatOwnStandName,
+  formatStandName,
+  getStandMarkerText,
+} from './standNames';
+
+export interface OwnStand extends LatLng {
+  name: string | null;
+}
+
+function toRing(positions: GeoJsonPosition[]): LatLng[] {
+  return positions.map(([lng, lat]) => ({lat, lng}));
+}
+
+export function getBoundaryPolygons(boundary: Boundary | null): MapPolygon[] {
+  if (!boundary) {
+    return [];
+  }
+  const parts =
+    boundary.type === 'Polygon' ? [boundary.coordinates] : boundary.coordinates;
+  return parts.map(([outerRing, ...holes], index) => ({
+    id: `boundary-${index}`,
+    outerRing: toRing(outerRing),
+    holes: holes.map(toRing),
+    strokeColor: mapColors.boundary,
+    fillColor: mapColors.boundaryFill,
+  }));
+}
+
+export function getStandMarker(
+  {name, lat, lng}: Stand,
+  index: number,
+  isSelected: boolean,
+): MapMarker {
+  return {
+    id: `stand-${index}`,
+    kind: isSelected ? 'selectedStand' : 'stand',
+    position: {lat, lng},
+    label: formatStandName(name),
+    text: getStandMarkerText(name),
+  };
+}
+
+export function getOwnStandMarker({name, lat, lng}: OwnStand): MapMarker {
+  return {
+    id: 'ownStand',
+    kind: 'ownStand',
+    position: {lat, lng},
+    label: formatOwnStandName(name),
+    text: getStandMarkerText(name ?? ''),
+  };
+}
+
+export function getPointMarker(
+  kind: 'meetingPoint' | 'position',
+  {lat, lng}: LatLng,
+): MapMarker {
+  return {
+    id: kind,
+    kind,
+    position: {lat, lng},
+    label: intl.formatMessage(messages[kind]),
+  };
+}
