@@ -16,7 +16,7 @@ const findAuthorityTerms = createPhraseFinder(AUTHORITY_TERMS, {isExact: true});
 const KINDS_BY_TYPE: Record<DocumentType, AuthorityKind[]> = {
   licence: ['government', 'basqueGovernment', 'department'],
   insurance: ['insurer'],
-  federation: ['federation', 'nationalFederation'],
+  federation: ['federation', 'basqueFederation', 'nationalFederation'],
   groundPermit: [
     'groundHolder',
     'government',

@@ -8,6 +8,7 @@ import {
   isFieldLabel,
   type LabelOccurrence,
 } from '../page/values';
+import {countWords} from '../page/words';
 import {findTitles} from './documentType';
 import {findPersonalNumber} from './personalNumber';
 
@@ -34,7 +35,8 @@ const MIN_UNLABELLED_LENGTH = 6;
 /** A code with an optional series ("E 0826153") or digit groups ("074 5582"). */
 const LEADING_IDENTIFIER =
   /^[^A-Za-z\d]*((?:[A-Z]{1,3} )?(?:\d{2,4} (?=\d{2,}(?![,:\d])))*[A-Za-z\d]+(?:(?:[./-]| ?[/-] ?(?=[A-Z]{0,3}\d))[A-Za-z\d]+)*)/;
-const YEAR_OR_SEASON = /^(?:[A-Z]{1,3} )?20[1-4]\d(?: ?[/-] ?(?:20)?[1-4]\d)?$/;
+const YEAR_OR_SEASON =
+  /^(?:[A-Z]{1,3} )?20([1-4]\d)(?: ?[/-] ?(?:20)?(\d\d))?$/;
 const STATUTE_NUMBER = /^\d{1,3}\/(?:19|20)\d\d$/;
 
 function maskDates(text: string): string {
@@ -47,13 +49,15 @@ function maskDates(text: string): string {
 /** Codes are printed in capitals, so a lowercase letter is a misread. */
 function repairIdentifier(identifier: string): string {
   return identifier
-    .replace(/([A-Z])([a-z])/g, (pair, upper, lower) =>
-      upper === lower.toUpperCase() ? upper : pair,
-    )
     .replace(/(?<=\d)l|l(?=\d+\b)/g, '1')
     .replace(/l/g, 'I')
     .replace(/OO(?=\d)|(?<=\d)O+(?=\d)/g, zeros => '0'.repeat(zeros.length))
     .toUpperCase();
+}
+
+function isYearOrSeason(text: string): boolean {
+  const [, first, second] = YEAR_OR_SEASON.exec(text) ?? [];
+  return !!first && (!second || Number(second) === Number(first) + 1);
 }
 
 function parseIdentifier(text: string): string | null {
@@ -63,7 +67,7 @@ function parseIdentifier(text: string): string | null {
     /\d.*\d/.test(identifier) &&
     !/^(?:DNI|NI[EF]|CIF) |[a-z]{4}/.test(identifier) &&
     !/^(?:,\d|\s?(?:€|eur|años))/i.test(value.split(identifier)[1]) &&
-    !YEAR_OR_SEASON.test(identifier) &&
+    !isYearOrSeason(identifier) &&
     identifier.length <= MAX_NUMBER_LENGTH;
   return isIdentifier ? repairIdentifier(identifier) : null;
 }
@@ -121,11 +125,27 @@ function findNearbyNumber(pages: Page[]): string | null {
     .filter(
       token =>
         token.length >= MIN_UNLABELLED_LENGTH &&
-        parseIdentifier(token) === token &&
+        parseIdentifier(token) !== null &&
         !isPersonalNumber(token) &&
         !STATUTE_NUMBER.test(token),
     );
   return tokens.sort((a, b) => b.length - a.length)[0] ?? null;
+}
+
+/** Reads a field that ends in "Nº" and has no other known noun: "Asiento nº". */
+function findUnknownFieldNumber(pages: Page[]): string | null {
+  return findFirst(findOccurrences(pages, 'number'), occurrence => {
+    const {block, label} = occurrence;
+    const isField =
+      block.labels[0] === label &&
+      countWords(block.text.slice(0, label.start)) <= 2;
+    const number = isField ? readLabelledNumber(occurrence) : null;
+    return number &&
+      number.length >= MIN_UNLABELLED_LENGTH &&
+      !isPersonalNumber(number)
+      ? number
+      : null;
+  });
 }
 
 export function extractDocumentNumber(
@@ -138,17 +158,22 @@ export function extractDocumentNumber(
   if (type === 'idCard') {
     return personalNumber;
   }
-  const findByLabel = (kind: LabelKind): string | null =>
-    findFirst(
+  const findByLabel = (kind: LabelKind): string | null => {
+    const number = findFirst(
       findOccurrences(pages, kind).filter(isOwnLabel),
       readLabelledNumber,
     );
+    // A bare "Nº" before a short value may number a house or a list item.
+    const isWeak =
+      kind === 'number' && number && number.length < MIN_UNLABELLED_LENGTH;
+    return (isWeak ? findNearbyNumber(pages) : null) ?? number;
+  };
   const canUseReference = type === 'groundPermit' || type === 'hunterExam';
   return (
     findFirst(LABELS_BY_TYPE[type ?? 'other'], findByLabel) ??
-    (canUseReference
-      ? findByLabel('referenceNumber')
-      : findNearbyNumber(pages)) ??
+    findNearbyNumber(pages) ??
+    findUnknownFieldNumber(pages) ??
+    (canUseReference ? findByLabel('referenceNumber') : null) ??
     (type === 'weaponLicence' || type === null ? personalNumber : null)
   );
 }

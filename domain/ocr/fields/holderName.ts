@@ -25,8 +25,15 @@ import {
 
 const SIGNATORY =
   /\b(?:president[ea]?|secretari[oa]|director|directora|jef[ea]|fdo|firmado|representante|en calidad|como titular|titular del coto)\b/;
-const NAME_BEFORE_ID_NUMBER =
-  /((?:[A-ZÀ-Ý][A-Za-zÀ-ÿ-]+,? (?:(?:de|del|la|los|i|y) ){0,2}){2,6})\W{0,3}(?:(?:con|amb|co) )?(?:D\.?N\.?I|N\.?I\.?[FE])/;
+const NAME_WORD = '[A-ZÀ-Ý][A-Za-zÀ-ÿ-]+';
+const LEADING_NAME_WORD = `(?:${NAME_WORD},? (?:(?:de|del|la|los|i|y) ){0,2})`;
+const CAPITALIZED_RUN = new RegExp(
+  `${LEADING_NAME_WORD}{2,6}${NAME_WORD}`,
+  'g',
+);
+const NAME_BEFORE_ID_NUMBER = new RegExp(
+  `(${LEADING_NAME_WORD}{2,6})\\W{0,3}(?:(?:con|amb|co|provist[oa] de) )?(?:D\\.?N\\.?I|N\\.?I\\.?[FE]|\\d{8}[A-Z]\\b)`,
+);
 
 function findFields(pages: Page[], kind: LabelKind): LabelOccurrence[] {
   return findOccurrences(pages, kind).filter(isFieldLabel);
@@ -150,6 +157,28 @@ function findUnlabelledName(page: Page): string | null {
   );
 }
 
+/** The last resort: a name with a common given name, or "SURNAMES, NAME". */
+function findKnownName(page: Page): string | null {
+  return findFirst([...page.keys()], index => {
+    const context = page
+      .slice(Math.max(0, index - 1), index + 2)
+      .map(block => block.text);
+    if (SIGNATORY.test(foldText(context.join(' ')))) {
+      return null;
+    }
+    return findFirst(page[index].text.match(CAPITALIZED_RUN) ?? [], run => {
+      const name = parseFullName(run);
+      const isInvertedLine =
+        run === page[index].text &&
+        /^\S+ \S+, /.test(run) &&
+        run === run.toUpperCase();
+      return name && (isInvertedLine || isGivenName(name.split(' ')[0]))
+        ? name
+        : null;
+    });
+  });
+}
+
 export function extractHolderName(pages: Page[]): string | null {
   const blocks = pages.flat();
   const findByLabel = (...kinds: LabelKind[]): string | null =>
@@ -161,6 +190,7 @@ export function extractHolderName(pages: Page[]): string | null {
     findFirst(blocks, findNameAfterHonorific) ??
     findByLabel('policyholder') ??
     findFirst(blocks, findNameBeforeIdNumber) ??
-    findFirst(pages, findUnlabelledName)
+    findFirst(pages, findUnlabelledName) ??
+    findFirst(pages, findKnownName)
   );
 }

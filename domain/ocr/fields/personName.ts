@@ -7,12 +7,12 @@ const givenNames = new Set(GIVEN_NAMES.join(' ').split(' '));
 const nonPersonWords = new Set(NON_PERSON_WORDS.join(' ').split(' '));
 
 const HONORIFIC_SOURCE =
-  '(?:D\\.? ?[ªº°*?%a2]\\.?|D\\.|D(?= ?/)|D[ñn]a\\.?|DÑA\\.?|Do[ñn]a|DOÑA|Don|DON|Sra?\\.|SRA?\\.)';
+  '(?:D\\.? ?[ªº°*?%a2]\\.?|D\\.|D(?= ?/)|D[ñn]a\\.?|DÑA\\.?|[Dd]o[ñn]a|DOÑA|[Dd]on|DON|Sra?\\.|SRA?\\.)';
 export const HONORIFIC = new RegExp(
   `(?:^|[ :])${HONORIFIC_SOURCE}(?: ?/ ?${HONORIFIC_SOURCE})?:? `,
 );
 const NAME_WORD =
-  /^(?:[A-ZÀ-Ý]|[dl]['’])[A-Za-zÀ-ÿ'’·-]+$|^M\.?[ªº*]$|^[A-Z]\.$/;
+  /^(?:[A-ZÀ-Ý]|[dl]['’])[A-Za-zÀ-ÿ'’·-]*[A-Za-zÀ-ÿ]$|^M\.?[ªº*]$|^[A-Z]\.$/;
 /** The "/a" of "Asegurado/a", punctuation, and a DNI printed before the name. */
 const LEADING_NOISE = /^(?:\/a\b)?(?:\W*[XYZ]?\d{7,8}[A-Z]\b)?[^A-Za-zÀ-ÿ]*/;
 const MAX_NAME_WORD_COUNT = 8;
@@ -92,14 +92,15 @@ export function parseNamePart(text: string): string | null {
 export function parseFullName(text: string, isInverted = false): string | null {
   const [words, afterComma] = splitNameParts(text);
   const wordCount = countNameWords(words);
-  if (wordCount > 0 && wordCount <= 2 && afterComma.length > 0) {
+  const hasGivenNameAfterComma =
+    wordCount > 0 &&
+    afterComma.length > 0 &&
+    (!isGivenName(words[0]) || afterComma.some(isGivenName));
+  if (hasGivenNameAfterComma) {
     return formatProperName([...afterComma, ...words].join(' '));
   }
   if (wordCount < 2) {
     return null;
-  }
-  if (afterComma.some(isGivenName) && !isGivenName(words[0])) {
-    return formatProperName([...afterComma, ...words].join(' '));
   }
   const startsWithSurname =
     !isGivenName(words[0]) &&

@@ -10,7 +10,7 @@ const LETTERS_BY_MISREAD: Record<string, string> = {
   '5': 'S',
   '6': 'G',
   '7': 'TZ',
-  '8': 'B',
+  '8': 'BS',
   O: 'DQ',
   I: 'LJ',
   ']': 'J',

@@ -4,7 +4,8 @@ import type {DocumentType} from '../../documents/document';
 import {findFirst, type Page} from '../page/page';
 import {createPhraseFinder} from '../page/phrases';
 import {PERMANENCE_TERMS} from '../vocabulary/documentTypes';
-import {classifyDates, type ClassifiedDate, type DateRole} from './dateRoles';
+import {classifyDates, type ClassifiedDate} from './classifyDates';
+import type {DateRole} from './dateRoles';
 
 interface Validity {
   issueDate: string | null;
@@ -37,6 +38,14 @@ function countDays(start: string, end: string): number {
 function getValues(dates: ClassifiedDate[], ...roles: DateRole[]): string[] {
   const matches = dates.filter(date => roles.includes(date.role));
   return [...new Set(matches.map(date => date.value))];
+}
+
+function getLabelledIssueDate(dates: ClassifiedDate[]): string | null {
+  return findFirst(ISSUE_ROLES, role => {
+    const values = getValues(dates, role);
+    // A renewed policy also prints the start of its first term.
+    return role === 'start' ? values.sort().pop() : values[0];
+  });
 }
 
 /** Returns the candidates of the best role; several mean a contradiction. */
@@ -97,7 +106,12 @@ function inferIssueDate(
 ): string | null {
   const bareValues = getValues(dates, 'bare').sort();
   if (!expiryDate) {
-    return bareValues.find(value => value >= MIN_LONE_ISSUE_DATE) ?? null;
+    const isUnambiguous = dates.every(date => date.role === 'bare');
+    return (
+      (isUnambiguous &&
+        bareValues.find(value => value >= MIN_LONE_ISSUE_DATE)) ||
+      null
+    );
   }
   const candidates = getValues(dates, 'bare', 'unknown')
     .filter(value => value < expiryDate)
@@ -136,9 +150,14 @@ export function extractValidity(
   pages: Page[],
   type: DocumentType | null,
 ): Validity {
-  const datesByPage = pages.map(page => classifyDates(page, type));
+  // In an unknown kind of document, "hasta" alone can introduce any deadline.
+  const datesByPage = pages.map(page =>
+    classifyDates(page, type).filter(
+      date => type !== 'other' || date.role !== 'until',
+    ),
+  );
   const dates = datesByPage.flat();
-  const issueDate = findFirst(ISSUE_ROLES, role => getValues(dates, role)[0]);
+  const issueDate = getLabelledIssueDate(dates);
   const canExpire = !NON_EXPIRING_TYPES.includes(type);
   const candidates = canExpire
     ? findFirst(datesByPage, getExpiryCandidates)

@@ -20,7 +20,7 @@ const MIN_PROSE_LINE_LENGTH = 50;
 const OPEN_ENDING =
   /(?:\b(?:de|del|el|la|las|al|con|que|hasta|desde|dia|fins|ata|do|da|dna\.?|don|dona)|\d ?-|,)$/;
 
-const OPEN_START = /^(?:de|del|al|a|hasta|fins|ata|y) |^[/-] ?\d/;
+const OPEN_START = /^(?:de|del|en|al|a|hasta|fins|ata|y) |^[/-] ?\d/;
 const FIELD_START = /^[A-ZÁÉÍÓÚ][^:\d]{1,30}:/;
 
 function groupRows(cells: PositionedCell[]): PositionedCell[][] {

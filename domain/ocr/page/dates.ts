@@ -16,6 +16,7 @@ const MONTHS_BY_NAME = new Map(
     names.split(' ').map(name => [name, index + 1] as const),
   ),
 );
+const ROMAN_MONTHS = 'i ii iii iv v vi vii viii ix x xi xii'.split(' ');
 const DIGITS_BY_MISREAD: Record<string, string> = {
   o: '0',
   i: '1',
@@ -52,6 +53,8 @@ const FORMATS = [
   ['dmy', `${START}${DAY}°?${OF}${MONTH}${OF}(?:ano )?${YEAR}${END}`],
   // 2027ko maiatzaren 12a
   ['ymd', `(\\d{4}) ?\\(?e?\\)?ko ${MONTH}(?:ren|k)? ${DAY}${END}`],
+  // 12-V-2027
+  ['dmy', `${START}${DAY}[/.-]([ivx]{1,4})[/.-]${YEAR}${END}`],
   // 12-may-27
   ['dmy', `${START}${DAY}[ /.-]${MONTH}\\.?[ /.-]${SHORT_YEAR}`],
   // 12/05/27
@@ -62,7 +65,7 @@ const FORMATS = [
 
 /** The start of "del 1 al 15 de marzo de 2027" or "del 1 de marzo al 2 de…". */
 const ABBREVIATED_RANGE_START = new RegExp(
-  `(?<=\\b(?:del?|el|dias|do) )(\\d\\d?)(?:${OF}${MONTH})?(?= (?:al?|ao|y|y el|hasta el) $)`,
+  `(?<=\\b(?:del?|el|dias|do) |[l1]['’])(\\d\\d?)(?:${OF}${MONTH})?(?= (?:al?|ao|y|y el|hasta el) $)`,
 );
 
 function parseDigits(text: string): number {
@@ -72,7 +75,11 @@ function parseDigits(text: string): number {
 }
 
 function parseMonth(text: string): number {
-  return MONTHS_BY_NAME.get(text.replace(/0/g, 'o')) ?? parseDigits(text);
+  const romanMonth = ROMAN_MONTHS.indexOf(text) + 1;
+  return (
+    MONTHS_BY_NAME.get(text.replace(/0/g, 'o')) ??
+    (romanMonth || parseDigits(text))
+  );
 }
 
 function parseYear(text: string): number {

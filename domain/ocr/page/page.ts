@@ -1,11 +1,13 @@
 import type {TextLine} from '../../textLine';
 import {buildCells, type Cell} from './cells';
+import {findDates, type PrintedDate} from './dates';
 import {isBeneath, isSameRow} from './geometry';
 import {findLabels, isCaptionText, type Label} from './labels';
 import {countWords} from './words';
 
 export interface Block extends Cell {
   labels: Label[];
+  dates: PrintedDate[];
   /** True when the block holds labels and no value. */
   isCaption: boolean;
 }
@@ -13,17 +15,30 @@ export interface Block extends Cell {
 /** The blocks of one photo or PDF page, in reading order. */
 export type Page = Block[];
 
-// These bound the quadratic layout steps. A dense A4 page has about 150 lines.
+// These bound the running time. A dense A4 page has about 150 lines and 8,000
+// characters.
+const MAX_PAGE_LENGTH = 15_000;
 const MAX_LINE_COUNT = 400;
 const MAX_LINE_LENGTH = 400;
 
-export function buildPage(lines: TextLine[]): Page {
-  const cleanLines = lines
+const MISREAD_CAPITAL_I =
+  /(^| )(?:¡(?=[A-Z]{2})|l(?=[A-Z]{2}|ll)|\|(?=[A-Z]-\d))/g;
+
+function truncateLines(lines: TextLine[]): TextLine[] {
+  let pageLength = 0;
+  return lines
     .slice(0, MAX_LINE_COUNT)
+    .map(line => ({...line, text: line.text.slice(0, MAX_LINE_LENGTH)}))
+    .filter(line => (pageLength += line.text.length) <= MAX_PAGE_LENGTH);
+}
+
+export function buildPage(lines: TextLine[]): Page {
+  const cleanLines = truncateLines(lines)
     .map(({text, frame}) => ({
       text: text
-        .slice(0, MAX_LINE_LENGTH)
+
         .normalize('NFC')
+        .replace(MISREAD_CAPITAL_I, '$1I')
         .replace(/[\s_]+|\.{3,}/g, ' ')
         .replace(/^[ |]+|[ |]+$/g, ''),
       frame,
@@ -31,7 +46,12 @@ export function buildPage(lines: TextLine[]): Page {
     .filter(line => /[a-z\d]/i.test(line.text));
   return buildCells(cleanLines).map(cell => {
     const labels = findLabels(cell.text);
-    return {...cell, labels, isCaption: isCaptionText(cell.text, labels)};
+    return {
+      ...cell,
+      labels,
+      dates: findDates(cell.text),
+      isCaption: isCaptionText(cell.text, labels),
+    };
   });
 }
 
@@ -65,7 +85,7 @@ export function getColumnNeighbors(
   );
 }
 
-export function startsWithLabel({text, labels}: Block): boolean {
+function startsWithLabel({text, labels}: Block): boolean {
   return labels.length > 0 && countWords(text.slice(0, labels[0].start)) === 0;
 }
 

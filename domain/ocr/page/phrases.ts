@@ -1,3 +1,4 @@
+import {LABEL_LIKE_NAMES} from '../vocabulary/names';
 import {splitWords, type Span} from './words';
 
 /** Each string of a kind is a comma-separated list of phrases. */
@@ -31,7 +32,11 @@ function createSpellingCorrector(
       ),
   );
   return word => {
-    if (knownWords.has(word) || word.length < MIN_CORRECTABLE_WORD_LENGTH) {
+    if (
+      word.length < MIN_CORRECTABLE_WORD_LENGTH ||
+      knownWords.has(word) ||
+      LABEL_LIKE_NAMES.includes(word)
+    ) {
       return word;
     }
     const variant = getDeletionVariants(word.replace('rn', 'm')).find(

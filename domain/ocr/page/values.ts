@@ -3,7 +3,6 @@ import {
   getCaptionRun,
   getColumnNeighbors,
   getRowNeighbor,
-  startsWithLabel,
   type Block,
   type Page,
 } from './page';
@@ -66,17 +65,17 @@ export function getValueBlocks(page: Page, block: Block): Block[] {
     return getSequentialValueBlocks(page, block);
   }
   const right = getRowNeighbor(page, block, 1);
-  const below = getColumnNeighbors(page, block, 1);
-  return right && !(right.isCaption && startsWithLabel(right))
-    ? [right, ...below]
-    : below;
+  // A value beside another caption belongs to that caption.
+  const below = getColumnNeighbors(page, block, 1).filter(
+    value => !getRowNeighbor(page, value, -1)?.isCaption,
+  );
+  return right && !right.isCaption ? [right, ...below] : below;
 }
 
 /** Returns the texts that may start with the label's value, likeliest first. */
 export function getValueTexts({page, block, label}: LabelOccurrence): string[] {
-  const suffix = block.text.slice(label.end);
-  const hasInlineValue =
-    !block.isCaption && countWords(suffix.replace(/\(.*?\)/g, '')) > 0;
+  const suffix = block.text.slice(label.end).replace(/^ ?\(.*?\)/, '');
+  const hasInlineValue = !block.isCaption && countWords(suffix) > 0;
   return hasInlineValue
     ? [suffix]
     : getValueBlocks(page, block).map(value => value.text);

@@ -30,7 +30,12 @@ export function foldText(text: string): string {
     .replace(/[A-Z]/g, character => character.toLowerCase());
 }
 
-function canonicalizeWord(token: string): string {
+function canonicalizeWord(token: string, suffix: string): string {
+  // In N-44120 the letter is part of the number.
+  if (/^n[a-z]?-\d/.test(token + suffix)) {
+    return token;
+  }
+
   const word = token.replace(/\./g, '');
   return NUMBER_SPELLING.test(word) || /^n[^a-z\d]/.test(word)
     ? NUMBER_WORD
@@ -41,7 +46,10 @@ function canonicalizeWord(token: string): string {
 export function splitWords(text: string): Word[] {
   return [...foldText(text).matchAll(WORD_PATTERN)]
     .map(match => ({
-      text: canonicalizeWord(match[0]),
+      text: canonicalizeWord(
+        match[0],
+        text.slice(match.index + match[0].length).slice(0, 2),
+      ),
       start: match.index,
       end: match.index + match[0].length,
     }))

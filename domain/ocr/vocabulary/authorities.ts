@@ -4,12 +4,14 @@ export const AUTHORITY_TERMS = {
     'comunidad, junta, gobierno, principado, región de murcia, ciudad autónoma',
     'diputación, cabildo, generalitat, govern, consell, comunitat, xunta',
   ],
+  // Separate kinds, so that a bilingual letterhead yields its Spanish name.
   basqueGovernment: ['foru aldundia, jaurlaritza, gobernua'],
+  basqueFederation: ['federazioa'],
   department: [
     'consejería, conselleria, departamento, departament, dirección general',
     'delegación territorial, delegación provincial, servicio territorial, instituto',
   ],
-  federation: ['federación, federació, federazioa'],
+  federation: ['federación, federació'],
   nationalFederation: ['federación española'],
   insurer: [
     'compañía, seguros, aseguradora, mutua, mutualidad, reaseguros, previsora',

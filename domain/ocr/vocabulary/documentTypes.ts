@@ -6,7 +6,8 @@ export const TYPE_TITLES: Vocabulary<DocumentType> = {
   licence: [
     'licencia de caza, licencia interautonómica, licencia autonómica de caza',
     'licencia única, licencia para cazar, licencia para el ejercicio de la caza',
-    'licencia regional de caza, llicència de caça, llicència interautonòmica',
+    'licencia para la práctica, licencia cinegética, licencia anual de caza',
+    'licencia temporal de caza, licencia regional de caza, llicència de caça, llicència interautonòmica',
     'licenza de caza, ehiza lizentzia, ehizarako lizentzia, ehizako lizentzia',
   ],
   insurance: [
@@ -60,9 +61,10 @@ export const TYPE_TITLES: Vocabulary<DocumentType> = {
   ],
 };
 
-/** Issuers of a single type, whose cards often have no title. */
+/** Issuers, and the type that each issues when a card has no known title. */
 export const TYPE_LETTERHEADS: Vocabulary<DocumentType> = {
   federation: ['federación, federació, federazioa'],
+  weaponLicence: ['guardia civil'],
   insurance: ['seguros, aseguradora, mutua, assegurances'],
   groundPermit: [
     'sociedad de cazadores, club de cazadores, societat de caçadors, coto',
@@ -88,7 +90,9 @@ export const TYPE_HINTS: Vocabulary<DocumentType> = {
     'sociedad de cazadores, reserva, precinto, puesto, invitado, montería, pase',
   ],
   weaponGuide: ['guía, pertenencia, calibre, marca, fabricación, revista'],
-  weaponLicence: ['guardia civil, armas largas, visado, intervención de armas'],
+  weaponLicence: [
+    'guardia civil, armas largas, escopetas, visado, intervención de armas',
+  ],
   hunterExam: ['examen, apto, apta, superado, superó, aptitud, convocatoria'],
   idCard: [
     'nacionalidad, sexo, soport, soporte, idesp, equipo, hijo a, lugar de nacimiento',

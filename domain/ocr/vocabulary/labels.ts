@@ -6,6 +6,7 @@ export const DATE_LABELS = {
   issue: [
     'expedición, expedida, expedido, expide, exp, emisión, emitida, emitido',
     'concesión, concedida, concedido, otorgada, fecha de firma, firmado, firmada',
+    'dada en, dado en, hecho en, tramitada, tramitado',
     'lugar y fecha, fecha de resolución, fecha del certificado',
     'expedició, emissió, emesa, emès, expedit, signat, asinado',
     'emate data, emate eguna, jaulkipen data, jaulkitze data, igorpen data',
@@ -13,14 +14,16 @@ export const DATE_LABELS = {
   ],
   start: [
     'efecto, efectos, inicio, comienzo, comienza, entrada en vigor, entra en vigor',
+    'empieza, apertura, primer día',
     'efecte, inici, comezo, hasiera, hasiera data, noiztik, valid from',
   ],
-  from: ['desde, a partir, des, dende'],
+  from: ['desde, a partir, a contar, entre, des, dende'],
   expiry: [
     'caducidad, caduca, caducará, cad, vencimiento, vence, vencerá, vto, vcto, venc',
     'expira, expiración, fin, final, finaliza, finalizan, finalización, término',
     'termina, terminación, extinción, límite de validez, próxima renovación',
-    'renovar antes, renovación antes, último día de validez',
+    'renovar antes, renovación antes, último día, se renueva, fecha de renovación',
+    'cierre, acaba, concluye, pierde su validez, límite de vigencia',
     'caducitat, venciment, fi, finalitza, caducidade, vencemento, remate, remata',
     'iraungitze, iraungitze data, iraungipen data, amaiera, amaiera data',
     'bukaera data, muga eguna, noiz arte, expiry, expiry date, date of expiry',
@@ -29,6 +32,7 @@ export const DATE_LABELS = {
   until: ['hasta, fins, fins al, fins a, ata'],
   validity: [
     'validez, válida, válido, val, vigencia, vigente, vigor, periodo, duración',
+    'valedera, valedero, plazo de validez, plazo de vigencia',
     'cobertura, validesa, vàlid, vigent, període, durada, validade, vixencia, vixente',
     'balioa, balio epea, baliozkotasuna, indarraldia, iraupena, validity',
   ],
@@ -36,6 +40,7 @@ export const DATE_LABELS = {
     'válido solo el día, válido el día, válido para el día, válido únicamente el día',
     'día de caza, días de caza, fecha de caza, fecha de la cacería, día de la cacería',
     'fechas de caza, fechas de la cacería, días de la cacería, fecha del permiso',
+    'fecha de la acción, fecha de la jornada, fecha de disfrute, días hábiles',
     'fecha de la montería, fecha de la batida, jornada, día autorizado',
     'días autorizados, fechas autorizadas, dia de caça, ehiza eguna',
   ],
@@ -53,12 +58,14 @@ export const DATE_LABELS = {
     'llei, decret, ordre, lei, orde, legea, boe, boja, docm, bocyl, dogc, dog, doe',
     'examen, prueba, pruebas, celebrado, celebrada, celebradas, convocatoria',
     'subasta, adjudicación, caducó, prórroga, oponerse, anterior',
+    'renovable, renovarla, renovarlo, renovarse, recurso, modificada, edición',
     'prova, proves, proba, probas, azterketa data, sorteo, solicitud, aprobado',
     'revista, revisión, visado, reconocimiento, inscrita, inscripción, alta',
     'antigüedad, residente, socio desde, federado desde, cliente desde',
     'primera expedición, veda, periodo hábil, época hábil, temporada hábil',
     'vacuna, vacunación, revacunación, dni válido hasta, caducidad del dni',
-    'validez del dni, devolver, devolución, plazo',
+    'último día de pago, último día de ingreso, caducidad de la copia, caducitat còpia',
+    'cancelación, validez del dni, devolver, devolución, plazo',
   ],
   date: ['fecha, fechas, f, fec, data, date'],
 };
@@ -70,6 +77,7 @@ export const NAME_LABELS = {
     'persona autorizada, socio, socia, socio a, invitado, invitada, deportista',
     'federado, federada, federado a, titular del permiso, titular de la licencia',
     'titular de la tarjeta, titular de la autorización, adjudicatario',
+    'jefe de cuadrilla, tirador, permisionario',
     'assegurat, assegurada, caçador, soci, esportista, federat',
     'ehiztaria, aseguratua, bazkidea, insured',
   ],
@@ -80,7 +88,8 @@ export const NAME_LABELS = {
     'propietari, persoa titular, titularra, holder',
   ],
   fullName: [
-    'nombre y apellidos, nombre completo, nom i cognoms, nome e apelidos',
+    'nombre y apellidos, nombre completo, nom i cognoms, nom i llinatges',
+    'nome e apelidos',
     'izen abizenak, izena eta abizenak, izen deiturak',
   ],
   invertedName: [
@@ -91,7 +100,7 @@ export const NAME_LABELS = {
   givenName: ['nombre, nom, nome, izena, name, given names'],
   surname: [
     'apellidos, apellido, primer apellido, 1er apellido, 1 apellido, apellido 1',
-    'cognoms, primer cognom, apelidos, primeiro apelido, abizenak, deiturak',
+    'cognoms, llinatges, primer cognom, apelidos, primeiro apelido, abizenak, deiturak',
     'surname, surnames',
   ],
   secondSurname: [
@@ -100,10 +109,12 @@ export const NAME_LABELS = {
   grantee: [
     'a favor, a nombre, autoriza a, concede a, otorga a, expedida a, expedido a',
     'certifica que, certifico que, certificamos que, constar que, acredita que',
-    'acredita a, autorizo a, autorízase a, autoritza a, concedeix a',
+    'concedida a, pertenece a',
+    'acredita a, conceder a, autorizo a, autorízase a, autoritza a, concedeix a',
   ],
   policyholder: [
-    'tomador, tomadora, tomador del seguro, prenedor, contratante',
+    'tomador, tomadora, tomador del seguro, contratante, beneficiario',
+    'prenedor',
   ],
 };
 
@@ -172,5 +183,14 @@ export const TEXT_LABELS = {
     'nombre del coto, nombre del animal, nombre del padre, forma de pago',
     'classe, tipus, modalitat, import, modalidade, sex, nationality',
     'sociedad, suplemento, ramo, zona, lugar, estado, cuota, delegación',
+    'lugar de expedición, lugar de emisión, estamento, terreno',
   ],
 };
+
+/** Words that may stand between a date label and its date. Space-separated. */
+export const DATE_FILLER_WORDS = [
+  'dia dias fecha sera proximo inclusive presente esta este anual ano anos',
+  'licencia llicencia licenza poliza seguro permiso tarjeta contrato documento',
+  'certificado autorizacion garantias caza',
+  'lunes martes miercoles jueves viernes sabado domingo dissabte diumenge',
+];

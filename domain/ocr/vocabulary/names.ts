@@ -3,22 +3,30 @@
  * surnames first with no comma.
  */
 export const GIVEN_NAMES = [
-  'adrian agustin alberto alejandro alfonso alfredo alvaro andres angel antonio',
-  'carlos cesar daniel david eduardo emilio enrique eugenio felipe felix fermin',
-  'fernando francisco gabriel gonzalo gregorio guillermo hugo ignacio ismael ivan',
-  'jaime javier jesus joaquin jorge jose juan julian julio luis manuel mariano',
-  'mario miguel oscar pablo pedro rafael ramon raul ricardo roberto ruben salvador',
-  'samuel sergio victor ana beatriz carmen cristina dolores elena eva ines irene',
-  'isabel josefa laura lucia luisa maria marta mercedes nuria patricia paula pilar',
-  'raquel rocio rosa sara silvia sofia teresa antoni jaume joan jordi josep marc',
-  'montserrat oriol pere xavier anxo brais uxia xoan xose aitor ane iker inaki jon',
-  'mikel unai agusti alvar amparo anselmo arturo aurelio belen bernardo celia',
-  'clara cristian eladio emiliano ernesto esther eusebio federico florencio gema',
-  'gerardo gloria hector higinio inmaculada isidro jacinto jeronimo josefina',
-  'juana leandro lidia lorena manuela marcelino marcelo margarita matias maximo',
-  'moises monica natalia noelia rosario sandra saturnino sonia susana teodoro',
-  'valentin veronica victoriano virginia yolanda',
+  'abel adolfo adrian agusti agustin aitor alberto alejandro alfonso alfredo',
+  'alicia alvar alvaro amparo ana andres ane angel anselmo antoni antonio anxo',
+  'arturo aurelio aurora beatriz belen benigno bernardo berta borja brais',
+  'carlos carmen catalina celia celso cesar clara cristian cristina daniel',
+  'david dionisio dolores eduard eduardo eladio elena elisa eloy emiliano',
+  'emilio enrique ernesto esperanza esther eugenio eusebio eva fatima faustino',
+  'federico felipe felix fermin fernando fidel florencio francesc francisco',
+  'gabriel gema gerardo german gloria gonzalo gregorio guillermo hector',
+  'higinio hugo ignacio iker inaki ines inigo inmaculada irene isaac isabel',
+  'isidro ismael ivan jacinto jaime jaume javier jeronimo jesus joan joaquin',
+  'jon jordi jorge jose josefa josefina josep josu juan juana julian julio',
+  'laura leandro leire leopoldo lidia lorena lucia luis luisa macarena manuel',
+  'manuela marc marcelino marcelo margarita maria mariano mario marta matias',
+  'maximo mercedes miguel mikel modesto moises monica montserrat natalia',
+  'nicanor nieves noelia nuria olga oriol oscar pablo patricia pau paula pedro',
+  'pelayo pere pilar rafael ramiro ramon raquel raul ricardo roberto rocio',
+  'rosa rosario ruben rufino salvador samuel sandra sara saturnino sergio',
+  'silvia sofia sonia susana teo teodoro teresa toni unai uxia valentin',
+  'veronica victor victoria victoriano virginia xabier xavier xoan xose',
+  'yolanda',
 ];
+
+/** Names one edit away from a label ("vigente"), which are not misreads of it. */
+export const LABEL_LIKE_NAMES = ['vicente', 'terrero'];
 
 /** Words that show that a value is an organization or a heading, not a person. */
 export const NON_PERSON_WORDS = [
