@@ -1,19 +1,156 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Circle, Path} from 'react-native-svg';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
+import {GroundMapView} from '../../components/map/GroundMapView';
+import {MapButton} from '../../components/map/MapButton';
+import {useIsConnected} from '../../components/map/useIsConnected';
+import type {MapController} from '../../components/map/useMapCamera';
+import {usePosition} from '../../components/map/usePosition';
 import {Screen} from '../../components/Screen';
 import type {LatLng} from '../../domain/geo/coordinates';
+import {getBoundingBox} from '../../domain/geo/measurements';
+import type {Ground} from '../../domain/grounds/ground';
+import {useNavigation} from '../../helpers/navigation';
+import {lightTheme, SCREEN_MARGIN} from '../../helpers/theme';
+import {selectGround} from '../../store/grounds';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsGroundDownloaded} from '../../store/tileAreas';
+import {formatDistance} from './formatDistance';
+import {MapHint} from './MapHint';
+import {messages} from './messages';
+import {PositionNotice} from './PositionNotice';
+
+const PIN_WIDTH = 40;
+const PIN_HEIGHT = 52;
 
 interface Props {
   title: string;
   groundId: string | null;
+  /** An unsaved draft, drawn in place of the stored ground. */
+  ground?: Pick<Ground, 'boundary' | 'stands'>;
   initialPosition: LatLng | null;
+  /** Called after the screen has closed. */
   onPick(position: LatLng): void;
 }
 
-export function PinPicker(_props: Props): ReactElement {
+/** Its tip is at the centre of the map. */
+function CenterPin(): ReactElement {
+  const {accent, onAccent, white} = lightTheme.colors;
   return (
-    <Screen header={<Header variant="close" title="PinPicker" />}>
-      {null}
+    <View aria-hidden style={styles.pin}>
+      <Svg width={PIN_WIDTH} height={PIN_HEIGHT}>
+        <Path
+          d="M20 50C15 40 3 31 3 19a17 17 0 0 1 34 0c0 12-12 21-17 31z"
+          fill={accent}
+          stroke={white}
+          strokeWidth={3}
+          strokeLinejoin="round"
+        />
+        <Circle cx={20} cy={19} r={6} fill={onAccent} />
+      </Svg>
+    </View>
+  );
+}
+
+export function PinPicker({
+  title,
+  groundId,
+  ground: draft,
+  initialPosition,
+  onPick,
+}: Props): ReactElement {
+  const {formatMessage} = useIntl();
+  const navigation = useNavigation();
+  const mapRef = useRef<MapController>(null);
+  const hasPickedRef = useRef(false);
+  const [center, setCenter] = useState(initialPosition);
+  const {status, position} = usePosition();
+  const storedGround = useAppSelector(state =>
+    selectGround(state, groundId ?? ''),
+  );
+  const isDownloaded = useAppSelector(state =>
+    selectIsGroundDownloaded(state, groundId ?? ''),
+  );
+  const hasTerrain = useIsConnected() || isDownloaded;
+
+  async function pickPosition({lat, lng}: LatLng): Promise<void> {
+    if (!hasPickedRef.current) {
+      hasPickedRef.current = true;
+      await navigation.close();
+      onPick({lat, lng});
+    }
+  }
+
+  const footer = (
+    <>
+      {status === 'found' ? (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {formatMessage(messages.markHereHint, {
+            distance: formatDistance(position.accuracyMeters),
+          })}
+        </AppText>
+      ) : (
+        <PositionNotice status={status} />
+      )}
+      <Button
+        variant="secondary"
+        icon="aim"
+        label={formatMessage(messages.markHere)}
+        isDisabled={!position}
+        onPress={() => position && pickPosition(position)}
+      />
+      <Button
+        label={formatMessage(messages.usePin)}
+        isDisabled={!center}
+        onPress={() => center && pickPosition(center)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<Header variant="close" title={title} />}
+      footer={footer}
+      isScrollable={false}>
+      <GroundMapView
+        ref={mapRef}
+        ground={draft ? {...draft, id: groundId ?? undefined} : storedGround}
+        initialBounds={initialPosition && getBoundingBox(null, [initialPosition])}
+        position={position}
+        onPress={point => mapRef.current?.centerOn(point)}
+        onViewportChange={viewport => setCenter(viewport.center)}>
+        <MapHint
+          text={formatMessage(
+            hasTerrain ? messages.pinHint : messages.pinOfflineHint,
+          )}
+        />
+        <CenterPin />
+        {position && (
+          <View style={styles.positionButton}>
+            <MapButton
+              icon="aim"
+              label={formatMessage(messages.showPosition)}
+              onPress={() => mapRef.current?.centerOn(position)}
+            />
+          </View>
+        )}
+      </GroundMapView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  pin: {
+    position: 'absolute',
+    top: '50%',
+    left: '50%',
+    marginTop: -PIN_HEIGHT,
+    marginLeft: -PIN_WIDTH / 2,
+    pointerEvents: 'none',
+  },
+  positionButton: {position: 'absolute', right: SCREEN_MARGIN, bottom: 48},
+});

@@ -1,0 +1,121 @@
+import {createMessages} from '../../i18n/createMessages';
+
+export const messages = createMessages('map', {
+  title: 'Mapa',
+  noGroundTitle: 'Aún no tienes ningún coto',
+  noGroundMessage:
+    'Dibuja o importa su límite, marca los puestos y encuentra el tuyo aunque no haya cobertura.',
+  addGround: 'Añadir un coto',
+  editGround: 'Editar este coto',
+  groundsTitle: 'Tus cotos',
+  changeGround: '{summary}. Cambiar de coto',
+  huntWithoutGround: 'Cacería sin coto',
+  hectares: '{hectares, number} ha',
+  standCount:
+    '{count, plural, =0 {Sin puestos} one {# puesto} other {# puestos}}',
+  offlineTitle: 'Mapa sin descargar',
+  offlineMessage: 'Sin cobertura no se ve el terreno, pero el GPS te guía igual.',
+  download: 'Descargar el mapa',
+  showAll: 'Ver todo',
+  showPosition: 'Ver mi posición',
+
+  chooseTarget: 'Elige un puesto',
+  chooseTargetHint: 'Te diremos a cuánto está',
+  emptyGround: 'Añade los puestos',
+  emptyGroundHint: 'Este coto aún no tiene ninguno',
+  targetsTitle: '¿Adónde vas?',
+  searchStand: 'Buscar un puesto',
+  noMatchingStand: 'Ningún puesto se llama así.',
+  meetingPoint: 'Punto de encuentro',
+  arrived: 'Has llegado',
+  meters: '{meters, number} m',
+  kilometers: '{kilometers, number} km',
+  course: '{distance} al {direction}',
+  north: 'norte',
+  northeast: 'noreste',
+  east: 'este',
+  southeast: 'sureste',
+  south: 'sur',
+  southwest: 'suroeste',
+  west: 'oeste',
+  northwest: 'noroeste',
+  insideBoundary: 'Estás dentro del coto',
+  outsideBoundary: 'Estás fuera del coto',
+  accuracy: 'precisión {distance}',
+
+  pinHint: 'Mueve el mapa hasta que la punta señale el sitio.',
+  pinOfflineHint:
+    'Sin cobertura no se ve el terreno, pero puedes marcar donde estás.',
+  markHere: 'Marcar aquí',
+  markHereHint: 'Donde estás ahora · precisión {distance}',
+  usePin: 'Usar este punto',
+});
+
+export const downloadMessages = createMessages('mapDownload', {
+  title: 'Descargar el mapa',
+  ready: 'Descargado',
+  downloading: 'Descargando',
+  failed: 'Incompleto',
+  missing: 'Sin descargar',
+
+  unavailableTitle: 'Descargas no disponibles',
+  unavailableMessage:
+    'Esta versión de Morral no puede guardar mapas. Sin cobertura seguirás viendo el límite, los puestos y tu posición.',
+  deletedGroundTitle: 'Este coto ya no existe',
+  deletedGroundMessage: 'Se ha borrado, quizá desde otro móvil.',
+  unlocatedTitle: 'Falta situar el coto',
+  unlocatedMessage:
+    'Dibuja su límite o añade un puesto para saber qué zona descargar.',
+
+  northwestCorner: 'Esquina noroeste',
+  northeastCorner: 'Esquina noreste',
+  southeastCorner: 'Esquina sureste',
+  southwestCorner: 'Esquina suroeste',
+  dragHint: 'Mantén pulsada una esquina y arrástrala para ajustar la zona.',
+  estimate: 'Unos {size}',
+  freeSpace: '{size} libres',
+  overLimit:
+    'Con todo el detalle pasa de {limit}. Con menos detalle ocupa unos {size}.',
+  overFreeSpace:
+    'Con todo el detalle no cabe en el móvil. Con menos detalle ocupa unos {size}.',
+  areaTooLarge: 'La zona pasa de {limit}. Hazla más pequeña.',
+  noFreeSpace: 'No queda espacio en el móvil. Libera un poco para descargarla.',
+  offline: 'No hay conexión. Descárgalo con wifi o cobertura antes de salir.',
+  start: 'Descargar',
+  update: 'Volver a descargar',
+  startWithLessDetail: 'Descargar con menos detalle',
+  startFailed: 'No se ha podido descargar el mapa',
+
+  progress: 'Descargando… {percent} %',
+  progressLabel: 'Descarga del mapa',
+  progressHint: 'Deja Morral abierto hasta que termine.',
+  cancel: 'Cancelar la descarga',
+  discard: 'Descartar la descarga',
+  completedTitle: 'Mapa descargado',
+  completedMessage: 'Ocupa {size}. Ya puedes usarlo sin cobertura.',
+  done: 'Listo',
+
+  failedTitle: 'La descarga no ha terminado',
+  interrupted: 'Morral se cerró antes de acabar. Seguirá por donde iba.',
+  network: 'Se ha cortado la conexión. Seguirá por donde iba.',
+  server: 'El servicio de mapas no responde bien. Prueba dentro de un rato.',
+  storageFull: 'No queda espacio en el móvil. Libera un poco y reinténtalo.',
+  tooLarge: 'El mapa pasa de {limit}. Puedes descargarlo con menos detalle.',
+  previousAreaKept: 'Conservas el mapa anterior.',
+
+  areasTitle: 'Mapas descargados',
+  storedSection: 'En este móvil · {size}',
+  missingSection: 'Falta descargar',
+  notSynced:
+    'Los mapas no se copian entre móviles: descárgalos en cada uno que lleves al campo.',
+  noAreasTitle: 'Aún no hay mapas',
+  noAreasMessage: 'Añade un coto y descarga su mapa para usarlo sin cobertura.',
+  loadFailedTitle: 'No se han podido abrir los mapas',
+  loadFailedMessage: 'Siguen guardados en el móvil.',
+  unknownGround: 'Coto que no se puede abrir',
+  delete: 'Borrar el mapa de {name}',
+  deleteTitle: '¿Borrar el mapa de «{name}»?',
+  deleteMessage:
+    'Liberas {size}. El coto y sus puestos se conservan, pero no verás el terreno sin cobertura.',
+  deleteFailed: 'No se ha podido borrar el mapa',
+});
