@@ -23,3 +23,16 @@ export const documentEditScreen = defineScreen({
   presentation: 'modal',
   importComponent: async () => (await import('./DocumentEdit')).DocumentEdit,
 });
+
+export const documentScanScreen = defineScreen({
+  name: 'DocumentScan',
+  presentation: 'modal',
+  importComponent: async () => (await import('./DocumentScan')).DocumentScan,
+});
+
+export const renewalLimitSheet = defineScreen({
+  name: 'RenewalLimitSheet',
+  presentation: 'sheet',
+  importComponent: async () =>
+    (await import('./RenewalLimitSheet')).RenewalLimitSheet,
+});

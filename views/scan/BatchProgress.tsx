@@ -1,24 +1,46 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {ProgressBar} from '../../components/ProgressBar';
 import {useTheme} from '../../helpers/styles';
 import {SCREEN_MARGIN} from '../../helpers/theme';
+import type {BatchOptions} from '../../store/scan';
 import {messages} from './messages';
 
-interface Props {
+interface Props<Result> {
   /** Read by screen readers. */
   label: string;
-  completedCount: number;
   totalCount: number;
+  /** Called once, on mount. It reports failures in its result. */
+  runBatch(options: BatchOptions): Promise<Result>;
+  onComplete(result: Result): void;
 }
 
-/** A spinner, with a bar and a position when there are several items. */
-export function BatchProgress(props: Props): ReactElement {
+/** Runs a batch and shows its progress. Unmounting aborts it and drops its result. */
+export function BatchProgress<Result>({
+  label,
+  totalCount,
+  runBatch,
+  onComplete,
+}: Props<Result>): ReactElement {
   const {formatMessage} = useIntl();
   const {colors} = useTheme();
-  const {label, completedCount, totalCount} = props;
+  const [completedCount, setCompletedCount] = useState(0);
+  const startBatch = useEffectEvent(runBatch);
+  const handleComplete = useEffectEvent(onComplete);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const {signal} = controller;
+    startBatch({signal, onProgress: setCompletedCount}).then(result => {
+      if (!signal.aborted) {
+        handleComplete(result);
+      }
+    });
+    return () => controller.abort();
+  }, []);
+
   return (
     <View style={styles.container}>
       <ActivityIndicator
@@ -28,7 +50,11 @@ export function BatchProgress(props: Props): ReactElement {
       />
       {totalCount > 1 && (
         <>
-          <ProgressBar {...props} />
+          <ProgressBar
+            label={label}
+            completedCount={completedCount}
+            totalCount={totalCount}
+          />
           <AppText variant="detail" color="textSecondary" isCentered>
             {formatMessage(messages.progress, {
               position: Math.min(completedCount + 1, totalCount),

@@ -1,0 +1,99 @@
+import {useIntl} from 'react-intl';
+import type {Document} from '../../../domain/documents/document';
+import {mustKeepBoth} from '../../../domain/documents/renewal';
+import {isValidOn} from '../../../domain/documents/status';
+import {hasErrorCode} from '../../../domain/errors';
+import type {Draft} from '../../../domain/records';
+import {useNavigation} from '../../../helpers/navigation';
+import {useDialogs} from '../../../helpers/useDialogs';
+import {formatLongDate} from '../../../i18n/dates';
+import {
+  saveDocument,
+  selectCanAddDocument,
+  selectDocument,
+} from '../../../store/documents';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {selectToday} from '../../../store/time';
+import {paywallScreen} from '../../paywall/screens';
+import {getDocumentName} from '../documentText';
+import {messages} from '../messages';
+import {renewalLimitSheet} from '../screens';
+
+/**
+ * Returns the function that saves the form's draft and closes the form. With
+ * `renewedDocumentId` it asks first, and may save under that id instead.
+ */
+export function useSubmitDocument(
+  renewedDocumentId: string | undefined,
+): (draft: Draft<Document>) => Promise<void> {
+  const {formatMessage} = useIntl();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const today = useAppSelector(selectToday);
+  const canAddDocument = useAppSelector(selectCanAddDocument);
+  // Read live, because sync may change or delete it while the form is open.
+  const current = useAppSelector(state =>
+    renewedDocumentId ? selectDocument(state, renewedDocumentId) : undefined,
+  );
+
+  async function saveAndClose(draft: Draft<Document>): Promise<void> {
+    try {
+      await dispatch(saveDocument(draft));
+    } catch (error) {
+      if (hasErrorCode(error, 'documentLimitReached')) {
+        await navigation.open(paywallScreen);
+      }
+      throw error;
+    }
+    await navigation.close();
+  }
+
+  async function addBesideCurrent(draft: Draft<Document>): Promise<void> {
+    const date = formatLongDate(draft.issueDate ?? today, today);
+    if (!canAddDocument) {
+      await navigation.open(renewalLimitSheet, {
+        startDateText: date,
+        onShowPlans: () => navigation.open(paywallScreen),
+        onRenewLater: navigation.close,
+      });
+      return;
+    }
+    const isConfirmed = await dialogs.confirm({
+      title: formatMessage(messages.notStartedTitle),
+      message: formatMessage(messages.keepBothMessage, {date}),
+      confirmLabel: formatMessage(messages.keepBoth),
+    });
+    if (isConfirmed) {
+      await saveAndClose(draft);
+    }
+  }
+
+  async function replaceDocument(
+    replaced: Document,
+    draft: Draft<Document>,
+  ): Promise<void> {
+    const mayBeEarly = draft.issueDate === null && isValidOn(replaced, today);
+    const isConfirmed = await dialogs.confirm({
+      title: formatMessage(messages.replaceTitle),
+      message: formatMessage(
+        mayBeEarly ? messages.replaceUndatedMessage : messages.replaceMessage,
+        {name: getDocumentName(replaced)},
+      ),
+      confirmLabel: formatMessage(messages.replace),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await saveAndClose({...draft, id: replaced.id});
+    }
+  }
+
+  return draft => {
+    if (!current) {
+      return saveAndClose(draft);
+    }
+    return mustKeepBoth(current, draft, today)
+      ? addBesideCurrent(draft)
+      : replaceDocument(current, draft);
+  };
+}

@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {getEdges, getGuide, type GuideShape} from '../../domain/photos/crop';
+import type {Size} from '../../domain/photos/photo';
+import {createUseStyles} from '../../helpers/styles';
+import {FIELD_RADIUS} from '../../helpers/theme';
+import {CornerMarks} from './CornerMarks';
+import {messages} from './messages';
+import {OutsideScrim} from './OutsideScrim';
+
+const HINT_GAP = 12;
+
+interface Props {
+  viewSize: Size;
+  shape: GuideShape;
+  hint: string;
+}
+
+/** Dims the picture outside the guide, which also keeps the controls legible. */
+export function EdgeGuide({viewSize, shape, hint}: Props): ReactElement {
+  const styles = useStyles();
+  const {formatMessage} = useIntl();
+  const guide = getGuide(viewSize, shape);
+  const {bottom} = getEdges(guide);
+  // A sheet's guide leaves no room underneath, so its hint goes inside.
+  const hintPlacement =
+    shape === 'card'
+      ? {top: bottom + HINT_GAP}
+      : [styles.innerHint, {bottom: viewSize.height - bottom + HINT_GAP}];
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <OutsideScrim size={viewSize} opening={guide} />
+      <CornerMarks rectangle={guide} />
+      <View style={[styles.hint, hintPlacement]}>
+        <AppText
+          variant="bodyStrong"
+          color="white"
+          isCentered
+          maxFontSizeMultiplier={1.2}>
+          {hint}
+        </AppText>
+        <AppText
+          variant="detail"
+          color="onBrandSecondary"
+          isCentered
+          maxFontSizeMultiplier={1.2}>
+          {formatMessage(messages.privacyHint)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createUseStyles(({colors}) => ({
+  overlay: {pointerEvents: 'none'},
+  hint: {
+    position: 'absolute',
+    alignSelf: 'center',
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+  },
+  innerHint: {borderRadius: FIELD_RADIUS, backgroundColor: colors.scrim},
+}));
