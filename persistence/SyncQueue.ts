@@ -125,8 +125,14 @@ export class SyncQueue {
     });
   }
 
-  /** Merges one pulled page in one atomic write. */
-  applyRemote(versions: RecordVersion[]): Promise<void> {
+  async applyRemote(versions: RecordVersion[]): Promise<void> {
+    for (const batch of splitIntoBatches(versions)) {
+      await this.applyRemoteBatch(batch);
+    }
+  }
+
+  /** One atomic write stores the winners together with their conflict copies. */
+  private applyRemoteBatch(versions: RecordVersion[]): Promise<void> {
     return this.context.runExclusive(async () => {
       const localResults = await this.entries.read(versions);
       const written: Entry[] = [];

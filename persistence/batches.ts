@@ -1,5 +1,5 @@
-/** The number of entries that one key-value call reads or writes. */
-const DEFAULT_BATCH_SIZE = 500;
+/** With a conflict copy of each record, this stays within `setMany`'s 999. */
+const DEFAULT_BATCH_SIZE = 250;
 
 export function splitIntoBatches<Item>(
   items: Item[],

@@ -1,6 +1,5 @@
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {AppError, hasErrorCode} from '../domain/errors';
-import {splitIntoBatches} from './batches';
 import {createKey} from './encryption';
 import type {StorageServices} from './storageContext';
 import {isRecordKey, KEYSTORE_KEYS, METADATA_KEYS} from './storageKeys';
@@ -26,10 +25,9 @@ export async function wipeStorage(services: StorageServices): Promise<void> {
   await secureStorage.removeItem(KEYSTORE_KEYS.session);
   await secureStorage.removeItem(KEYSTORE_KEYS.accountKey);
   const keys = await keyValueStorage.getAllKeys();
-  const removedKeys = keys.filter(key => key !== METADATA_KEYS.isWiping);
-  for (const batch of splitIntoBatches(removedKeys)) {
-    await keyValueStorage.removeMany(batch);
-  }
+  await keyValueStorage.removeMany(
+    keys.filter(key => key !== METADATA_KEYS.isWiping),
+  );
   for (const name of await fileSystem.files.list('')) {
     await fileSystem.files.remove(name);
   }

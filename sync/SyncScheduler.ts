@@ -4,7 +4,7 @@ const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;
 
 /** Doubles with each failure. `random`, from 0 to 1, takes off up to half. */
-export function getRetryDelayMs(failureCount: number, random: number): number {
+function getRetryDelayMs(failureCount: number, random: number): number {
   const delayMs = FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1);
   return Math.min(delayMs, MAX_RETRY_DELAY_MS) * (1 - random / 2);
 }

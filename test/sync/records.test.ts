@@ -6,8 +6,8 @@ import {
   buildHunt,
 } from '../support/builders';
 import {setUpServer} from '../support/server';
+import {buildImages} from '../support/storage';
 import {
-  buildImages,
   launchPhone,
   launchPhonePair,
   launchSignedInPhone,

@@ -1,12 +1,12 @@
 import {createHash} from 'node:crypto';
 import {createFakeServices} from '../../../dev/fakes/createFakeServices';
-import {decodeFakeJpeg} from '../../../dev/fakes/jpeg';
 import type {Document} from '../../../domain/documents/document';
 import type {PhotoDraft} from '../../../domain/photos/photo';
 import {type AppStorage, createStorage} from '../../../persistence/storage';
 import {createSyncEngine, type SyncEngine} from '../../../sync/syncEngine';
-import {buildDocument, buildJpegImage} from '../../support/builders';
+import {buildDocument} from '../../support/builders';
 import type {TestServer} from '../../support/server';
+import {buildImages, getPhotosByTitle, readPhotos} from '../../support/storage';
 
 export const PASSPHRASE = 'perdiz roja de ejemplo';
 
@@ -16,16 +16,10 @@ type DocumentChanges = Partial<
 
 const runningPhones = new Set<Phone>();
 
-export async function stopPhones() {
+afterEach(async () => {
   await Promise.all([...runningPhones].map(phone => phone.engine.stop()));
   runningPhones.clear();
-}
-
-afterEach(stopPhones);
-
-export function buildImages(...contents: string[]) {
-  return contents.map(content => buildJpegImage({content}));
-}
+});
 
 /** The real storage and sync engine on one set of fake services. */
 export class Phone {
@@ -59,6 +53,12 @@ export class Phone {
     runningPhones.add(this);
     await this.sync();
     return this;
+  }
+
+  /** Abandons the engine, whose interrupted write never settles. */
+  kill() {
+    this.engine.stop();
+    runningPhones.delete(this);
   }
 
   async restart() {
@@ -147,24 +147,12 @@ export class Phone {
     return (await this.getDocuments()).map(({title}) => title);
   }
 
-  /** Each photo's content, or the code of the error that reading it gives. */
-  readPhotos({photos}: Pick<Document, 'photos'>) {
-    return Promise.all(
-      photos.map(photo =>
-        this.storage.photos.read(photo).then(
-          bytes => decodeFakeJpeg(bytes).content,
-          error => error.code,
-        ),
-      ),
-    );
+  readPhotos({photos}: Document) {
+    return readPhotos(this.storage, photos);
   }
 
-  async getPhotosByTitle() {
-    const photosByTitle: Record<string, string[]> = {};
-    for (const document of await this.getDocuments()) {
-      photosByTitle[document.title] = await this.readPhotos(document);
-    }
-    return photosByTitle;
+  getPhotosByTitle() {
+    return getPhotosByTitle(this.storage);
   }
 
   /** Returns and clears the request log, as in `GET /files`. */

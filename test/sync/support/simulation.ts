@@ -3,8 +3,9 @@ import type {PhotoDraft} from '../../../domain/photos/photo';
 import type {RecordChange} from '../../../persistence/EntryStore';
 import {buildDocument} from '../../support/builders';
 import type {TestServer} from '../../support/server';
+import {buildImages} from '../../support/storage';
 import type {Operation} from './operations';
-import {buildImages, launchSignedInPhone, type Phone} from './phone';
+import {launchSignedInPhone, type Phone} from './phone';
 import {
   type Interceptor,
   interceptRequests,
