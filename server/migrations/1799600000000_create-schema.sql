@@ -51,9 +51,14 @@ CREATE TABLE records (
   ciphertext text NOT NULL,
   remote_keys uuid[] NOT NULL,
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, sequence),
   CHECK (NOT deleted OR remote_keys = '{}')
 );
+
+-- Every row satisfies the predicate. It keeps the planner from choosing this index
+-- for a lookup by id, which for a user absent from the statistics looks as cheap
+-- as the primary key and reads all of that user's records.
+CREATE UNIQUE INDEX records_sequence_index ON records (user_id, sequence)
+  WHERE sequence > 0;
 
 CREATE TABLE files (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -6,7 +6,12 @@ interface DeletedFiles {
   byteCount: number;
 }
 
-/** Methods that take a `transaction` need the user's row lock. */
+/**
+ * Methods that take a `transaction` need the user's row lock.
+ *
+ * Set differences use EXCEPT, not an anti-join: the planner underestimates a
+ * large account, and would then compare every file with every key.
+ */
 @Injectable()
 export class FilesRepository {
   async findContent(
@@ -26,30 +31,34 @@ export class FilesRepository {
     userId: string,
     remoteKeys: string[],
   ): Promise<string[]> {
+    if (remoteKeys.length === 0) {
+      return [];
+    }
     const {rows} = await database.query<{remoteKey: string}>(
-      `SELECT requested.remote_key AS "remoteKey"
-       FROM unnest($2::uuid[]) AS requested (remote_key)
-       WHERE NOT EXISTS (
-         SELECT FROM files
-         WHERE user_id = $1 AND files.remote_key = requested.remote_key
-       )`,
+      `SELECT unnest($2::uuid[]) AS "remoteKey"
+       EXCEPT
+       SELECT remote_key FROM files
+       WHERE user_id = $1 AND remote_key = ANY ($2)`,
       [userId, remoteKeys],
     );
     return rows.map(row => row.remoteKey);
   }
 
-  /** Returns false if there is no such file. */
+  /** Returns how many of the files exist. */
   async restartRetention(
     transaction: Queryable,
     userId: string,
-    remoteKey: string,
-  ): Promise<boolean> {
+    remoteKeys: string[],
+  ): Promise<number> {
+    if (remoteKeys.length === 0) {
+      return 0;
+    }
     const {rowCount} = await transaction.query(
       `UPDATE files SET retention_started_at = now()
-       WHERE user_id = $1 AND remote_key = $2`,
-      [userId, remoteKey],
+       WHERE user_id = $1 AND remote_key = ANY ($2)`,
+      [userId, remoteKeys],
     );
-    return rowCount === 1;
+    return rowCount ?? 0;
   }
 
   async insertFile(
@@ -86,20 +95,21 @@ export class FilesRepository {
     userId: string,
     retentionDays: number,
   ): Promise<DeletedFiles> {
-    await transaction.query(
-      `UPDATE files SET retention_started_at = NULL
-       WHERE user_id = $1
-         AND retention_started_at < now() - make_interval(days => $2)
-         AND remote_key IN (
-           SELECT unnest(remote_keys) FROM records WHERE user_id = $1
-         )`,
+    const {rows} = await transaction.query<{remoteKey: string}>(
+      `WITH expired AS (
+         UPDATE files SET retention_started_at = NULL
+         WHERE user_id = $1
+           AND retention_started_at < now() - make_interval(days => $2)
+         RETURNING remote_key
+       )
+       SELECT remote_key AS "remoteKey" FROM expired
+       EXCEPT
+       SELECT unnest(remote_keys) FROM records WHERE user_id = $1`,
       [userId, retentionDays],
     );
     const result = await transaction.query<DeletedFiles>(
       `WITH deleted AS (
-         DELETE FROM files
-         WHERE user_id = $1
-           AND retention_started_at < now() - make_interval(days => $2)
+         DELETE FROM files WHERE user_id = $1 AND remote_key = ANY ($2)
          RETURNING size_bytes
        ), totals AS (
          SELECT count(*) AS "fileCount",
@@ -109,7 +119,7 @@ export class FilesRepository {
        UPDATE users SET file_bytes = file_bytes - "byteCount"
        FROM totals WHERE id = $1
        RETURNING totals.*`,
-      [userId, retentionDays],
+      [userId, rows.map(row => row.remoteKey)],
     );
     return getOnlyRow(result);
   }

@@ -80,7 +80,12 @@ export class FilesService {
     content: Buffer,
   ): Promise<boolean> {
     const {fileBytes} = await this.users.lockUser(transaction, userId);
-    if (await this.files.restartRetention(transaction, userId, remoteKey)) {
+    const existingCount = await this.files.restartRetention(
+      transaction,
+      userId,
+      [remoteKey],
+    );
+    if (existingCount > 0) {
       return true;
     }
     const excessBytes = fileBytes + content.length - MAX_ACCOUNT_FILE_BYTES;

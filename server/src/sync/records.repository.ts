@@ -8,10 +8,12 @@ const PAGE_ENVELOPE_BYTES = 256;
 const CHANGE_ENVELOPE_BYTES = 128;
 const REMOTE_KEY_BYTES = 39;
 
-interface Conflict {
+/** How a change compares with the stored record of the same id. */
+export interface MergeResult {
   id: string;
-  /** `older`: the stored `updatedAt` is greater. `tied`: only content differs. */
-  outcome: 'older' | 'tied';
+  /** `tied` has the same `updatedAt` and different content. */
+  outcome: 'newer' | 'identical' | 'tied' | 'older';
+  storedRemoteKeys: string[];
 }
 
 interface RecordPage {
@@ -59,15 +61,12 @@ const MERGE_CHANGES = `
   ), advanced_user AS (
     UPDATE users SET last_sequence = (SELECT max(sequence) FROM written)
     WHERE id = $1 AND EXISTS (SELECT FROM written)
-  ), released_files AS (
-    UPDATE files SET retention_started_at = now()
-    WHERE user_id = $1 AND remote_key = ANY (ARRAY(
-      SELECT unnest(stored_remote_keys) FROM compared WHERE outcome = 'newer'
-    ))
   )
-  SELECT id, outcome FROM compared WHERE outcome IN ('older', 'tied')`;
+  SELECT id, outcome, to_json(stored_remote_keys) AS "storedRemoteKeys"
+  FROM compared WHERE stored_remote_keys IS NOT NULL`;
 
 // octet_length reads a large value's header, not its content.
+// `sequence > 0` is the predicate of records_sequence_index.
 const SELECT_PAGE = `
   SELECT id, sequence, updated_at AS "updatedAt", deleted, ciphertext,
          to_json(remote_keys) AS "remoteKeys"
@@ -77,7 +76,7 @@ const SELECT_PAGE = `
     ) OVER (ORDER BY sequence ROWS UNBOUNDED PRECEDING) AS page_bytes
     FROM (
       SELECT * FROM records
-      WHERE user_id = $1 AND sequence > $2
+      WHERE user_id = $1 AND sequence > $2 AND sequence > 0
       ORDER BY sequence LIMIT $3
     ) AS candidates
   ) AS measured
@@ -88,15 +87,16 @@ const SELECT_PAGE = `
 export class RecordsRepository {
   /**
    * Stores the changes that are newer than their stored copy, numbered from
-   * `lastSequence` + 1. Needs the user's row lock, and distinct ids.
+   * `lastSequence` + 1. Needs the user's row lock, and distinct ids. The result
+   * omits changes that had no stored copy.
    */
   async mergeChanges(
     transaction: Queryable,
     userId: string,
     lastSequence: number,
     changes: Change[],
-  ): Promise<Conflict[]> {
-    const {rows} = await transaction.query<Conflict>(MERGE_CHANGES, [
+  ): Promise<MergeResult[]> {
+    const {rows} = await transaction.query<MergeResult>(MERGE_CHANGES, [
       userId,
       lastSequence,
       changes.map(change => change.id),

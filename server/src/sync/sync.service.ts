@@ -5,7 +5,7 @@ import {FilesRepository} from '../files/files.repository.js';
 import {KeysRepository} from '../keys/keys.repository.js';
 import {createKeyMismatchError} from '../keys/keys.service.js';
 import {formatCursor, parseCursor} from './cursor.js';
-import {RecordsRepository} from './records.repository.js';
+import {RecordsRepository, type MergeResult} from './records.repository.js';
 import {SyncStateRepository} from './sync-state.repository.js';
 import type {
   Change,
@@ -29,12 +29,28 @@ function normalizeChanges(changes: Change[]): Change[] {
   return [...newestById.values()];
 }
 
-function getRemoteKeys(changes: Change[], excludedIds: string[]): string[] {
-  const excluded = new Set(excludedIds);
-  const remoteKeys = changes
-    .filter(change => !excluded.has(change.id))
-    .flatMap(change => change.remoteKeys);
-  return [...new Set(remoteKeys)];
+function getStaleIds(results: MergeResult[]): string[] {
+  return results
+    .filter(({outcome}) => outcome === 'older' || outcome === 'tied')
+    .map(({id}) => id);
+}
+
+/** Files of replaced records, which may have lost their last reference. */
+function getReplacedRemoteKeys(results: MergeResult[]): string[] {
+  return results
+    .filter(({outcome}) => outcome === 'newer')
+    .flatMap(({storedRemoteKeys}) => storedRemoteKeys);
+}
+
+/** Files of the changes that won or tied. */
+function getRequiredRemoteKeys(
+  changes: Change[],
+  results: MergeResult[],
+): string[] {
+  const outcomeById = new Map(results.map(({id, outcome}) => [id, outcome]));
+  return changes
+    .filter(({id}) => outcomeById.get(id) !== 'older')
+    .flatMap(({remoteKeys}) => remoteKeys);
 }
 
 @Injectable()
@@ -59,24 +75,23 @@ export class SyncService {
       if (key?.keyId !== request.keyId) {
         throw createKeyMismatchError(request.keyId);
       }
-      const conflicts = await this.records.mergeChanges(
+      const results = await this.records.mergeChanges(
         transaction,
         userId,
         lastSequence,
         changes,
       );
-      const olderIds = conflicts
-        .filter(conflict => conflict.outcome === 'older')
-        .map(conflict => conflict.id);
+      await this.files.restartRetention(
+        transaction,
+        userId,
+        getReplacedRemoteKeys(results),
+      );
       const missingRemoteKeys = await this.files.findMissingKeys(
         transaction,
         userId,
-        getRemoteKeys(changes, olderIds),
+        getRequiredRemoteKeys(changes, results),
       );
-      return {
-        staleIds: conflicts.map(conflict => conflict.id),
-        missingRemoteKeys,
-      };
+      return {staleIds: getStaleIds(results), missingRemoteKeys};
     });
   }
 
