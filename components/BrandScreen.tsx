@@ -23,9 +23,7 @@ export function BrandScreen({actions, children}: Props): ReactElement {
         {paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, 16)},
       ]}>
       <ContourPattern />
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
       <View style={styles.actions}>{actions}</View>
     </View>
   );

@@ -101,9 +101,13 @@ export class PhotoFiles {
     return copy;
   }
 
+  /** The encrypted size in bytes, or null when the file does not exist. */
+  getSize(photo: Photo): Promise<number | null> {
+    return this.context.fileSystem.files.getSize(getPath('photos', photo.id));
+  }
+
   async hasFile(photo: Photo): Promise<boolean> {
-    const {files} = this.context.fileSystem;
-    return (await files.getSize(getPath('photos', photo.id))) !== null;
+    return (await this.getSize(photo)) !== null;
   }
 
   async listIds(): Promise<Set<string>> {
@@ -122,6 +126,10 @@ export class PhotoFiles {
 
   retain(photoIds: string[]): void {
     photoIds.forEach(photoId => this.retainedIds.add(photoId));
+  }
+
+  release(photoIds: string[]): void {
+    photoIds.forEach(photoId => this.retainedIds.delete(photoId));
   }
 
   async removeAllExcept(referencedIds: Set<string>): Promise<void> {

@@ -79,6 +79,16 @@ export class PhotoRepository {
     });
   }
 
+  /** Lets `removeUnreferencedPhotos` remove what `write` stored. */
+  release(photoIds: string[]): void {
+    this.files.release(photoIds);
+  }
+
+  /** Slightly more than the JPEG's size. Null when there is no local file. */
+  getFileSize(photo: Photo): Promise<number | null> {
+    return this.files.getSize(photo);
+  }
+
   /** Resolves the file to upload, or null when it is missing or corrupt. */
   async readEncrypted(photo: Photo): Promise<Uint8Array | null> {
     const encrypted = await this.files.readEncrypted('photos', photo);

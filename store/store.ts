@@ -18,6 +18,7 @@ import {groundsReducer} from './grounds';
 import {huntsReducer} from './hunts';
 import {launchReducer} from './launch';
 import {lockReducer} from './lock';
+import {mapFocusReducer} from './mapFocus';
 import {planReducer} from './plan';
 import {remindersReducer} from './reminders';
 import {settingsReducer} from './settings';
@@ -33,6 +34,7 @@ const reducers = {
   hunts: huntsReducer,
   launch: launchReducer,
   lock: lockReducer,
+  mapFocus: mapFocusReducer,
   plan: planReducer,
   reminders: remindersReducer,
   settings: settingsReducer,

@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
+import {createTileServerPlugin} from '../tiles/tileServer.mts';
 import {createTesseractAssetsPlugin} from './vite/tesseractAssets.mts';
 import {createWorkletsPlugin} from './vite/worklets.mts';
 
@@ -23,7 +24,12 @@ function resolvePath(relativePath: string): string {
 
 export default defineConfig(({command}) => ({
   root: resolvePath('.'),
-  plugins: [createWorkletsPlugin(), react(), createTesseractAssetsPlugin()],
+  plugins: [
+    createWorkletsPlugin(),
+    react(),
+    createTesseractAssetsPlugin(),
+    createTileServerPlugin(),
+  ],
   define: {
     global: 'globalThis',
     __DEV__: command === 'serve',

@@ -86,7 +86,6 @@ export function DocumentPage({
     <>
       <ValidityBanner document={document} />
       <ScrollView
-        tabIndex={0}
         scrollEnabled={!isZoomed}
         contentContainerStyle={styles.content}>
         {firstPhoto}

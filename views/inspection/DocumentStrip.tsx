@@ -88,12 +88,16 @@ export function DocumentStrip({
 }: Props): ReactElement {
   const styles = useStyles();
   const listRef = useRef<FlatList<Document>>(null);
-  const itemWidth = getItemWidth(useWindowDimensions().width, documents.length);
+  const windowWidth = useWindowDimensions().width;
+  const itemWidth = getItemWidth(windowWidth, documents.length);
   const itemStride = itemWidth + ITEM_GAP;
 
   useEffect(() => {
-    listRef.current?.scrollToIndex({index: currentIndex, viewPosition: 0.5});
-  }, [currentIndex]);
+    const itemCenter = SCREEN_MARGIN + (currentIndex + 0.5) * itemStride;
+    listRef.current?.scrollToOffset({
+      offset: Math.max(0, itemCenter - windowWidth / 2),
+    });
+  }, [currentIndex, itemStride, windowWidth]);
 
   return (
     <FlatList

@@ -76,7 +76,6 @@ export function PaywallLayout({
         </View>
       </BrandHeader>
       <ScrollView
-        tabIndex={0}
         contentContainerStyle={[
           styles.content,
           !isTall && styles.optionsFirst,
