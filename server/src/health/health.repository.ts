@@ -4,7 +4,7 @@ import type {Queryable} from '../database/database.js';
 @Injectable()
 export class HealthRepository {
   /** Reads a table, so that it also fails on a database without the schema. */
-  async ping(database: Queryable): Promise<void> {
+  async pingDatabase(database: Queryable): Promise<void> {
     await database.query('SELECT FROM sync_epoch');
   }
 }

@@ -35,7 +35,7 @@ export const errorResponseSchema = z
   })
   .meta({id: 'ErrorResponse'});
 
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 export class ApiError extends Error {
   constructor(
