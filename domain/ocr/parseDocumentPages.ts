@@ -52,7 +52,7 @@ export function parseDocumentPages(linesByPage: TextLine[][]): ParsedDocument {
   const zone = readMachineReadableZone(pages.flat().map(block => block.text));
   const type = zone ? 'idCard' : extractDocumentType(pages);
   const holderName = selectName(
-    extractHolderName(pages),
+    extractHolderName(pages, type),
     zone?.holderName ?? null,
   );
   const authority = extractAuthority(pages, type);

@@ -15,10 +15,10 @@ const MAX_CAPTION_WORD_COUNT = 10;
 const TIME =
   /\b(?:a las |las |a les |les )?\d\d?(?:[:.]\d\d(?::\d\d)?|(?= ?h))|\bh(?:oras|ores|rs)?\b/g;
 const RANGE_SEPARATOR =
-  /^(?:tik)?\W*(?:-|\b(?:al?|ao|hasta|fins|ata)\b)[a-z\d' ]{0,12}$/;
+  /^\W*(?:-|\b(?:al?|ao|hasta|fins|ata)\b)[a-z\d' ]{0,12}$/;
 const RANGE_CONTINUATION =
   /^ *(?:- ?\d|(?:al|a|hasta|fins|ata)(?: el| al)?(?: \d|$))/;
-const LIST_SEPARATOR = /^ (?:y|i|e)(?: el| o)? $|^ ?\/? ?$/;
+const LIST_SEPARATOR = /^(?:, \d\d?)* (?:y|i|e)(?: el| o)? $|^ ?\/? ?$/;
 /** "En Soria, a" or "Lugo,", as printed before the date of a signature. */
 const SIGNATURE_PLACE =
   /(?:(?:^A|\b[Ee]n) [A-ZÁÉÍÓÚ][^\d,:.]{1,40}(?:,| a|, a|, el) |(?:^|\. )[A-ZÁÉÍÓÚ][^\d,:.]{1,30}, ?(?:a |el )?)$/;
@@ -36,7 +36,7 @@ function getContentWords(text: string): string[] {
 }
 
 export function isExpiryRole(role: DateRole): boolean {
-  return role === 'expiry' || role === 'until' || role === 'validity';
+  return ['expiry', 'until', 'validity', 'huntDay'].includes(role);
 }
 
 /** True when the label is about another document, such as a required policy. */
@@ -96,6 +96,10 @@ function getLabelRole(
   ) {
     return 'ignoredDate';
   }
+  // On any other document, a day of hunting is not the term of validity.
+  if (label.kind === 'huntDay' && type !== 'groundPermit' && type !== null) {
+    return 'unknown';
+  }
   const isQualified = /^ d\w{1,2} [a-z]/i.test(block.text.slice(label.end));
   return label.kind === 'date' && isQualified ? 'unknown' : label.kind;
 }
@@ -120,8 +124,11 @@ export function getInlineRole(
   const start = block.dates[block.dates.indexOf(date) - 1]?.end ?? 0;
   const prefix = block.text.slice(start, date.start);
   const suffix = removeTimes(block.text.slice(date.end, date.end + 40));
-  // Basque puts "until" after the date.
-  if (/^\w{0,4} arte\b/.test(suffix)) {
+  // Basque marks "from" and "until" after the date.
+  if (/^[ae]{0,2}tik\b/.test(suffix)) {
+    return 'from';
+  }
+  if (/^[ae]{0,2}ra\b|^\w{0,4} arte\b/.test(suffix)) {
     return 'until';
   }
   const labels = block.labels.filter(
@@ -138,6 +145,9 @@ export function getInlineRole(
     const isRangeStart =
       /\bdel? $/i.test(gap) || RANGE_CONTINUATION.test(suffix);
     return role === 'validity' && isRangeStart ? 'start' : role;
+  }
+  if (/^del $/i.test(prefix)) {
+    return 'from';
   }
   if (SIGNATURE_PLACE.test(prefix) && getContentWords(prefix).length > 0) {
     return 'issue';
@@ -171,8 +181,7 @@ export function getRangeRoles(
   separator: string,
 ): DateRole[] | null {
   const text = removeTimes(separator);
-  const isPeriod =
-    isExpiryRole(role) || ['start', 'from', 'huntDay'].includes(role);
+  const isPeriod = isExpiryRole(role) || role === 'start' || role === 'from';
   // After "desde", a single word between two dates is a misread "hasta".
   const isRange =
     RANGE_SEPARATOR.test(text) ||

@@ -37,6 +37,10 @@ const LEADING_IDENTIFIER =
   /^[^A-Za-z\d]*((?:[A-Z]{1,3} )?(?:\d{2,4} (?=\d{2,}(?![,:\d])))*[A-Za-z\d]+(?:(?:[./-]| ?[/-] ?(?=[A-Z]{0,3}\d))[A-Za-z\d]+)*)/;
 const YEAR_OR_SEASON =
   /^(?:[A-Z]{1,3} )?20([1-4]\d)(?: ?[/-] ?(?:20)?(\d\d))?$/;
+/** The participle in "Licencia asignada:". */
+const LABEL_ADJECTIVE = /^ [a-z]+[ai]d[oa]:/i;
+/** A DNI from the previous column, merged into the same line. */
+const LEADING_DNI = /^\d{8}[A-Z] (?=\S*\d{3})/;
 const STATUTE_NUMBER = /^\d{1,3}\/(?:19|20)\d\d$/;
 
 function maskDates(text: string): string {
@@ -89,9 +93,10 @@ function isOwnLabel(occurrence: LabelOccurrence): boolean {
 }
 
 function readLabelledNumber(occurrence: LabelOccurrence): string | null {
-  const identifiers = getValueTexts(occurrence).map(text =>
-    parseIdentifier(text.replace(/^\d{8}[A-Z] (?=\S*\d{3})/, '')),
-  );
+  const isNoun = occurrence.label.kind !== 'number';
+  const identifiers = getValueTexts(occurrence)
+    .map(text => (isNoun ? text.replace(LABEL_ADJECTIVE, '') : text))
+    .map(text => parseIdentifier(text.replace(LEADING_DNI, '')));
   // Some licences are numbered with the holder's DNI.
   return (
     identifiers.find(value => value && !isPersonalNumber(value)) ??

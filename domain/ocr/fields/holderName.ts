@@ -1,3 +1,4 @@
+import type {DocumentType} from '../../documents/document';
 import {isNameLabel, type LabelKind} from '../page/labels';
 import {
   findFirst,
@@ -35,6 +36,8 @@ const NAME_BEFORE_ID_NUMBER = new RegExp(
   `(${LEADING_NAME_WORD}{2,6})\\W{0,3}(?:(?:con|amb|co|provist[oa] de) )?(?:D\\.?N\\.?I|N\\.?I\\.?[FE]|\\d{8}[A-Z]\\b)`,
 );
 
+const THREE_WORD_NAME = /^\S{4,} \S{3,} \S{3,}$/;
+
 function findFields(pages: Page[], kind: LabelKind): LabelOccurrence[] {
   return findOccurrences(pages, kind).filter(isFieldLabel);
 }
@@ -70,7 +73,7 @@ function readFullName(occurrence: LabelOccurrence): string | null {
   return findFirst(getValueTexts(occurrence), text => {
     if (kind !== 'invertedName') {
       return parseFullName(
-        kind === 'grantee' ? text.replace(/^ de /, '') : text,
+        kind === 'grantee' ? text.replace(/^ (?:de |d['’])/, '') : text,
       );
     }
     // A TIE prints the surnames on one line and the given names on the next.
@@ -157,7 +160,7 @@ function findUnlabelledName(page: Page): string | null {
   );
 }
 
-/** The last resort: a name with a common given name, or "SURNAMES, NAME". */
+/** The last resort: a name with a common given name or on a line of its own. */
 function findKnownName(page: Page): string | null {
   return findFirst([...page.keys()], index => {
     const context = page
@@ -168,18 +171,22 @@ function findKnownName(page: Page): string | null {
     }
     return findFirst(page[index].text.match(CAPITALIZED_RUN) ?? [], run => {
       const name = parseFullName(run);
-      const isInvertedLine =
+      const isOwnLine =
+        index > 0 &&
         run === page[index].text &&
-        /^\S+ \S+, /.test(run) &&
-        run === run.toUpperCase();
-      return name && (isInvertedLine || isGivenName(name.split(' ')[0]))
+        page[index].labels.length === 0 &&
+        THREE_WORD_NAME.test(run);
+      return name && (isOwnLine || isGivenName(name.split(' ')[0]))
         ? name
         : null;
     });
   });
 }
 
-export function extractHolderName(pages: Page[]): string | null {
+export function extractHolderName(
+  pages: Page[],
+  type: DocumentType | null,
+): string | null {
   const blocks = pages.flat();
   const findByLabel = (...kinds: LabelKind[]): string | null =>
     findFirst(kinds, kind => findLabelledName(pages, kind));
@@ -191,6 +198,6 @@ export function extractHolderName(pages: Page[]): string | null {
     findByLabel('policyholder') ??
     findFirst(blocks, findNameBeforeIdNumber) ??
     findFirst(pages, findUnlabelledName) ??
-    findFirst(pages, findKnownName)
+    (type === 'other' ? null : findFirst(pages, findKnownName))
   );
 }

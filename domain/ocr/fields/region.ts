@@ -53,7 +53,11 @@ function getIssuerTexts(pages: Page[], holderName: string | null): string[] {
     );
     return words.length < 2
       ? rest
-      : rest.slice(0, words[0].start) + rest.slice(words[words.length - 1].end);
+      : words.reduceRight(
+          (result, word) =>
+            result.slice(0, word.start) + result.slice(word.end),
+          rest,
+        );
   });
 }
 

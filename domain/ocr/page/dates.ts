@@ -28,7 +28,7 @@ const DIGIT = '[\\doils]';
 const DAY = `(${DIGIT}{2}|\\d)`;
 const YEAR = `([12il]${DIGIT}{3}|[12]\\.\\d{3})`;
 const MONTH = `(${[...MONTHS_BY_NAME.keys()].join('|').replace(/o/g, '[o0]')})`;
-const SEPARATOR = '(?: ?[/.,-] ?| )';
+const SEPARATOR = '(?: ?,?[/.,-] ?| )';
 const OF = "[ ./,-]{0,2}(?:del? ?|d['’ ] ?)?";
 // A lone digit before the day is the first half of a day that was split.
 const START = '(?<![a-z\\d])(?<!(?:^|[ :/])\\d (?=\\d\\D))';
@@ -65,7 +65,7 @@ const FORMATS = [
 
 /** The start of "del 1 al 15 de marzo de 2027" or "del 1 de marzo al 2 de…". */
 const ABBREVIATED_RANGE_START = new RegExp(
-  `(?<=\\b(?:del?|el|dias|do) |[l1]['’])(\\d\\d?)(?:${OF}${MONTH})?(?= (?:al?|ao|y|y el|hasta el) $)`,
+  `(?<=\\b(?:del?|el|dias|do) |[l1]['’])(\\d\\d?)(?:${OF}${MONTH})?(?=(?:, \\d\\d?)* (?:al?|ao|y|y el|hasta el) $)`,
 );
 
 function parseDigits(text: string): number {

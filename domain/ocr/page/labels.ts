@@ -29,6 +29,7 @@ const COMPOUNDS: [LabelKind, LabelKind, LabelKind][] = [
   ['validity', 'from', 'start'],
   ['start', 'from', 'start'],
   ['start', 'validity', 'start'],
+  ['grantee', 'givenName', 'grantee'],
   ['givenName', 'hunter', 'hunter'],
   ['givenName', 'holder', 'holder'],
   ['fullName', 'hunter', 'hunter'],
@@ -55,8 +56,10 @@ export function isNumberLabel(label: Label): boolean {
 function getCompoundKind(
   first: Label,
   second: Label,
-  separator: string,
+  text: string,
 ): LabelKind | undefined {
+  const separator = text.slice(first.end, second.start);
+  const isGenitive = /\bd/i.test(separator);
   // After a colon comes the value, as in "Compañía: Aseguradora del Sur".
   if (separator.includes(':') && !isDateLabel(first) && !isNumberLabel(first)) {
     return undefined;
@@ -68,9 +71,19 @@ function getCompoundKind(
   ) {
     return second.kind;
   }
+  // The field "Titular de la licencia" holds a name; in prose a number follows.
+  const endsField = /^ ?(?::|$)/.test(text.slice(second.end));
+  if (
+    first.kind === 'holder' &&
+    isGenitive &&
+    isNumberLabel(second) &&
+    second.kind !== 'otherNumber' &&
+    endsField
+  ) {
+    return 'hunter';
+  }
   // "Caducidad de la licencia" and "Licencia nº" keep their first meaning.
-  const isQualified = isDateLabel(first) && /\bd/i.test(separator);
-  if (isNumberLabel(second) && isQualified) {
+  if (isDateLabel(first) && isGenitive && isNumberLabel(second)) {
     return first.kind;
   }
   if (second.kind === 'number' && isNumberLabel(first)) {
@@ -89,7 +102,7 @@ export function findLabels(text: string): Label[] {
     const next: Label | undefined = labels[0];
     const separator = text.slice(label.end, next?.start);
     const isAdjacent = next && countWords(separator) === 0;
-    const kind = isAdjacent && getCompoundKind(label, next, separator);
+    const kind = isAdjacent && getCompoundKind(label, next, text);
     return kind
       ? [{kind, start: label.start, end: next.end}, ...labels.slice(1)]
       : [label, ...labels];

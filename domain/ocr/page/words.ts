@@ -10,6 +10,8 @@ export interface Word extends Span {
 /** Canonical word for "Nº", its spellings and its misreads. */
 const NUMBER_WORD = 'numero';
 const NUMBER_SPELLING = /^(?:n[o029egywlt]?|num|nums|nro|n.mero|zk|zenbakia)$/;
+/** The ç of caça and caçador is often read as g or q. */
+const MISREAD_CEDILLA = /^ca[gq](?=a(?:r|dors?)?$)/;
 const WORD_PATTERN =
   /n(?:\.?[°?*%"”“'’^]+[29o]?|\.[29o])(?![a-z\d])|(?:[a-z]\.){2,}[a-z]?(?![a-z])|[a-z\d]+/g;
 
@@ -36,7 +38,7 @@ function canonicalizeWord(token: string, suffix: string): string {
     return token;
   }
 
-  const word = token.replace(/\./g, '');
+  const word = token.replace(/\./g, '').replace(MISREAD_CEDILLA, 'cac');
   return NUMBER_SPELLING.test(word) || /^n[^a-z\d]/.test(word)
     ? NUMBER_WORD
     : word;

@@ -13,6 +13,7 @@ export const TYPE_TITLES: Vocabulary<DocumentType> = {
   insurance: [
     'seguro obligatorio, seguro de caza, seguro del cazador, seguro de cazadores',
     'seguro de responsabilidad, seguro rc, certificado de seguro, seguro temporal',
+    'póliza de caza, póliza del cazador, seguro obrigatorio',
     'póliza de seguro, justificante de seguro, tarjeta de seguro, recibo de seguro',
     'responsabilidad civil del cazador, rc cazador, condiciones particulares',
     'recibo de prima, certificado de cobertura, assegurança, aseguru, asegurua',

@@ -4,7 +4,8 @@
 
 export const DATE_LABELS = {
   issue: [
-    'expedición, expedida, expedido, expide, exp, emisión, emitida, emitido',
+    'expedición, expedida, expedido, expide, emisión, emitida, emitido',
+    'exp, exped, expedic, emis',
     'concesión, concedida, concedido, otorgada, fecha de firma, firmado, firmada',
     'dada en, dado en, hecho en, tramitada, tramitado',
     'lugar y fecha, fecha de resolución, fecha del certificado',
@@ -19,7 +20,8 @@ export const DATE_LABELS = {
   ],
   from: ['desde, a partir, a contar, entre, des, dende'],
   expiry: [
-    'caducidad, caduca, caducará, cad, vencimiento, vence, vencerá, vto, vcto, venc',
+    'caducidad, caduca, caducará, vencimiento, vence, vencerá',
+    'cad, caduc, vto, vcto, venc, vencim',
     'expira, expiración, fin, final, finaliza, finalizan, finalización, término',
     'termina, terminación, extinción, límite de validez, próxima renovación',
     'renovar antes, renovación antes, último día, se renueva, fecha de renovación',
@@ -41,6 +43,7 @@ export const DATE_LABELS = {
     'día de caza, días de caza, fecha de caza, fecha de la cacería, día de la cacería',
     'fechas de caza, fechas de la cacería, días de la cacería, fecha del permiso',
     'fecha de la acción, fecha de la jornada, fecha de disfrute, días hábiles',
+    'días, para el día, cazar el día, batida el día, montería el día',
     'fecha de la montería, fecha de la batida, jornada, día autorizado',
     'días autorizados, fechas autorizadas, dia de caça, ehiza eguna',
   ],
@@ -75,8 +78,7 @@ export const NAME_LABELS = {
     'asegurado, asegurada, asegurado a, persona asegurada, tomador y asegurado',
     'cazador, cazadora, cazador a, cazador autorizado, autorizado, autorizada',
     'persona autorizada, socio, socia, socio a, invitado, invitada, deportista',
-    'federado, federada, federado a, titular del permiso, titular de la licencia',
-    'titular de la tarjeta, titular de la autorización, adjudicatario',
+    'federado, federada, federado a, adjudicatario',
     'jefe de cuadrilla, tirador, permisionario',
     'assegurat, assegurada, caçador, soci, esportista, federat',
     'ehiztaria, aseguratua, bazkidea, insured',
@@ -84,7 +86,7 @@ export const NAME_LABELS = {
   holder: [
     'titular, persona titular, propietario, propietaria, interesado, interesada',
     'solicitante, sujeto pasivo, contribuyente, declarante, aspirante, alumno',
-    'identificación del titular, propiedad, cliente, beneficiario del permiso',
+    'identificación del titular, propiedad, cliente, obligado al pago',
     'propietari, persoa titular, titularra, holder',
   ],
   fullName: [
@@ -109,7 +111,7 @@ export const NAME_LABELS = {
   grantee: [
     'a favor, a nombre, autoriza a, concede a, otorga a, expedida a, expedido a',
     'certifica que, certifico que, certificamos que, constar que, acredita que',
-    'concedida a, pertenece a',
+    'concedida a, pertenece a, expedida a favor, expedido a favor, garantiza a',
     'acredita a, conceder a, autorizo a, autorízase a, autoritza a, concedeix a',
   ],
   policyholder: [

@@ -33,5 +33,6 @@ export const NON_PERSON_WORDS = [
   'sociedad societat sociedade club asociacion junta ayuntamiento federacion',
   'gobierno comunidad consejeria direccion ministerio guardia seguro seguros mutua',
   'compania sl sa coto finca caza caca cazadores licencia permiso tarjeta documento',
-  'certificado datos fecha servicio delegacion departamento seccion oficina responsabilidad',
+  'certificado datos fecha servicio delegacion departamento seccion oficina',
+  'agencia reserva parque sede electronica medio ambiente general ejemplar generalitat responsabilidad',
 ];
