@@ -10,9 +10,11 @@ import {
 import {useIntl} from 'react-intl';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import type {Boundary, BoundingBox, LatLng} from '../../domain/geo/coordinates';
+import {isSameLatLng, type OwnStand} from '../../domain/geo/mapPoints';
 import {getBoundingBox} from '../../domain/geo/measurements';
 import {getVisibleStands} from '../../domain/geo/visibleStands';
 import type {Stand} from '../../domain/grounds/ground';
+import {joinDetails} from '../../i18n/text';
 import {useServices} from '../../services/context';
 import type {Position} from '../../services/location';
 import type {
@@ -30,7 +32,6 @@ import {
   getOwnStandMarker,
   getPointMarker,
   getStandMarker,
-  type OwnStand,
 } from './overlays';
 import {type MapController, useMapCamera, type Viewport} from './useMapCamera';
 import {useStoredTiles} from './useStoredTiles';
@@ -124,11 +125,7 @@ export function GroundMapView({
   );
 
   const standMarkers = indexes
-    .filter(
-      index =>
-        stands[index].lat !== ownStand?.lat ||
-        stands[index].lng !== ownStand.lng,
-    )
+    .filter(index => !isSameLatLng(stands[index], ownStand))
     .map(index => ({
       ...getStandMarker(stands[index], index, index === selectedStandIndex),
       onPress: onStandPress && (() => onStandPress(index)),
@@ -144,10 +141,10 @@ export function GroundMapView({
     ownStand && {...getOwnStandMarker(ownStand), onPress: onOwnStandPress},
     position && getPointMarker('position', position),
   ].filter(marker => !!marker);
-  const notes = [
+  const note = joinDetails([
     isInteractive && hiddenCount > 0 && formatMessage(messages.hiddenStands),
     storedTiles && tileAttribution,
-  ].filter(note => !!note);
+  ]);
 
   return (
     <View style={[styles.container, style]} onLayout={handleLayout}>
@@ -174,16 +171,15 @@ export function GroundMapView({
         />
       )}
       <View style={[styles.notes, {bottom: padding.bottom + 4}]}>
-        {notes.map((note, index) => (
+        {note !== '' && (
           <AppText
-            key={index}
             variant="caption"
             color="black"
             allowFontScaling={false}
             style={styles.note}>
             {note}
           </AppText>
-        ))}
+        )}
       </View>
       {children}
     </View>
@@ -201,7 +197,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 76,
     right: 16,
-    gap: 2,
     alignItems: 'flex-end',
     pointerEvents: 'none',
   },

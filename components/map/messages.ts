@@ -1,7 +1,7 @@
 import {createMessages} from '../../i18n/createMessages';
 
 export const messages = createMessages('mapView', {
-  hiddenStands: 'Acerca el mapa para ver más puestos',
+  hiddenStands: 'Acerca para ver más puestos',
   meetingPoint: 'Punto de encuentro',
   numberedStand: 'Puesto {number}',
   ownStand: 'Tu puesto',

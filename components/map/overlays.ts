@@ -1,5 +1,6 @@
 import type {Position as GeoJsonPosition} from 'geojson';
 import type {Boundary, LatLng} from '../../domain/geo/coordinates';
+import type {OwnStand} from '../../domain/geo/mapPoints';
 import type {Stand} from '../../domain/grounds/ground';
 import {intl} from '../../i18n/intl';
 import type {MapMarker, MapPolygon} from '../../services/map';
@@ -10,10 +11,6 @@ import {
   formatStandName,
   getStandMarkerText,
 } from './standNames';
-
-export interface OwnStand extends LatLng {
-  name: string | null;
-}
 
 function toRing(positions: GeoJsonPosition[]): LatLng[] {
   return positions.map(([lng, lat]) => ({lat, lng}));

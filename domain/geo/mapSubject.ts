@@ -19,7 +19,9 @@ export interface MapSubject {
 }
 
 function hasPin(hunt: Hunt): boolean {
-  return (getHuntStandPosition(hunt, null) ?? getMeetingPosition(hunt)) !== null;
+  return (
+    (getHuntStandPosition(hunt, null) ?? getMeetingPosition(hunt)) !== null
+  );
 }
 
 /**

@@ -1,14 +1,15 @@
 import {pointToTile} from '@mapbox/tilebelt';
 import type {BoundingBox} from './coordinates';
+import {clampMagnitude, MAX_LATITUDE} from './viewport';
 
+export const MIN_TILE_ZOOM = 10;
 export const MAX_TILE_ZOOM = 17;
-export const MAX_TILE_AREA_BYTES = 300 * 1024 * 1024;
+export const MAX_TILE_AREA_BYTES = 300_000_000;
 
 // Slightly above the mean of JPEG orthophoto tiles (9 to 18 kB each).
 const ESTIMATED_TILE_BYTES = 20 * 1024;
 
-// Web Mercator is undefined at the poles, and longitude 180 wraps to column 0.
-const MAX_LATITUDE = 85.0511;
+// Longitude 180 wraps to column 0.
 const MAX_LONGITUDE = 179.999999;
 
 /** XYZ scheme: row 0 is the northernmost. */
@@ -31,10 +32,6 @@ interface TileRange {
   maxX: number;
   minY: number;
   maxY: number;
-}
-
-function clampMagnitude(value: number, limit: number): number {
-  return Math.max(-limit, Math.min(limit, value));
 }
 
 function getTileAt(lng: number, lat: number, z: number): Tile {

@@ -12,7 +12,7 @@ import type {MapController} from '../../components/map/useMapCamera';
 import {usePosition} from '../../components/map/usePosition';
 import {Screen} from '../../components/Screen';
 import type {LatLng} from '../../domain/geo/coordinates';
-import {getBoundingBox} from '../../domain/geo/measurements';
+import {getPointBounds} from '../../domain/geo/mapPoints';
 import type {Ground} from '../../domain/grounds/ground';
 import {useNavigation} from '../../helpers/navigation';
 import {lightTheme, SCREEN_MARGIN} from '../../helpers/theme';
@@ -21,6 +21,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectIsGroundDownloaded} from '../../store/tileAreas';
 import {formatDistance} from './formatDistance';
 import {MapHint} from './MapHint';
+import {MapPanel} from './MapPanel';
 import {messages} from './messages';
 import {PositionNotice} from './PositionNotice';
 
@@ -86,7 +87,7 @@ export function PinPicker({
   }
 
   const footer = (
-    <>
+    <MapPanel>
       {status === 'found' ? (
         <AppText variant="caption" color="textSecondary" isCentered>
           {formatMessage(messages.markHereHint, {
@@ -108,7 +109,7 @@ export function PinPicker({
         isDisabled={!center}
         onPress={() => center && pickPosition(center)}
       />
-    </>
+    </MapPanel>
   );
 
   return (
@@ -119,7 +120,7 @@ export function PinPicker({
       <GroundMapView
         ref={mapRef}
         ground={draft ? {...draft, id: groundId ?? undefined} : storedGround}
-        initialBounds={initialPosition && getBoundingBox(null, [initialPosition])}
+        initialBounds={initialPosition && getPointBounds(initialPosition)}
         position={position}
         onPress={point => mapRef.current?.centerOn(point)}
         onViewportChange={viewport => setCenter(viewport.center)}>

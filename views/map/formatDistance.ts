@@ -1,3 +1,9 @@
+import type {LatLng} from '../../domain/geo/coordinates';
+import {
+  getBearingDegrees,
+  getCompassDirection,
+  getDistanceMeters,
+} from '../../domain/geo/measurements';
 import {intl} from '../../i18n/intl';
 import {messages} from './messages';
 
@@ -13,4 +19,13 @@ export function formatDistance(distanceMeters: number): string {
   }
   const kilometers = roundTo(meters, meters < 10_000 ? 100 : 1000) / 1000;
   return intl.formatMessage(messages.kilometers, {kilometers});
+}
+
+/** "420 m al noreste" */
+export function formatCourse(origin: LatLng, destination: LatLng): string {
+  const direction = getCompassDirection(getBearingDegrees(origin, destination));
+  return intl.formatMessage(messages.course, {
+    distance: formatDistance(getDistanceMeters(origin, destination)),
+    direction: intl.formatMessage(messages[direction]),
+  });
 }

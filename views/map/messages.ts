@@ -8,24 +8,21 @@ export const messages = createMessages('map', {
   addGround: 'Añadir un coto',
   editGround: 'Editar este coto',
   groundsTitle: 'Tus cotos',
-  changeGround: '{summary}. Cambiar de coto',
+  changeGround: 'Abre tus cotos',
   huntWithoutGround: 'Cacería sin coto',
   hectares: '{hectares, number} ha',
   standCount:
     '{count, plural, =0 {Sin puestos} one {# puesto} other {# puestos}}',
-  offlineTitle: 'Mapa sin descargar',
-  offlineMessage: 'Sin cobertura no se ve el terreno, pero el GPS te guía igual.',
+  offlineNotice:
+    'Mapa sin descargar: sin cobertura no se ve el terreno, pero el GPS te guía igual.',
   download: 'Descargar el mapa',
   showAll: 'Ver todo',
   showPosition: 'Ver mi posición',
 
   chooseTarget: 'Elige un puesto',
-  chooseTargetHint: 'Te diremos a cuánto está',
-  emptyGround: 'Añade los puestos',
-  emptyGroundHint: 'Este coto aún no tiene ninguno',
+  changeTarget: 'Abre la lista de puestos',
+  addStands: 'Añade los puestos',
   targetsTitle: '¿Adónde vas?',
-  searchStand: 'Buscar un puesto',
-  noMatchingStand: 'Ningún puesto se llama así.',
   meetingPoint: 'Punto de encuentro',
   arrived: 'Has llegado',
   meters: '{meters, number} m',
@@ -73,7 +70,7 @@ export const downloadMessages = createMessages('mapDownload', {
   southwestCorner: 'Esquina suroeste',
   dragHint: 'Mantén pulsada una esquina y arrástrala para ajustar la zona.',
   estimate: 'Unos {size}',
-  freeSpace: '{size} libres',
+  freeSpace: '{size} libres en el móvil',
   overLimit:
     'Con todo el detalle pasa de {limit}. Con menos detalle ocupa unos {size}.',
   overFreeSpace:
@@ -101,7 +98,7 @@ export const downloadMessages = createMessages('mapDownload', {
   server: 'El servicio de mapas no responde bien. Prueba dentro de un rato.',
   storageFull: 'No queda espacio en el móvil. Libera un poco y reinténtalo.',
   tooLarge: 'El mapa pasa de {limit}. Puedes descargarlo con menos detalle.',
-  previousAreaKept: 'Conservas el mapa anterior.',
+  previousAreaKept: '{cause} Conservas el mapa anterior.',
 
   areasTitle: 'Mapas descargados',
   storedSection: 'En este móvil · {size}',

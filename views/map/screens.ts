@@ -22,3 +22,9 @@ export const tileAreasScreen = defineScreen({
   name: 'TileAreas',
   importComponent: async () => (await import('./TileAreas')).TileAreas,
 });
+
+export const targetSheet = defineScreen({
+  name: 'TargetSheet',
+  presentation: 'sheet',
+  importComponent: async () => (await import('./TargetSheet')).TargetSheet,
+});

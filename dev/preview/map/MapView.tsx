@@ -24,6 +24,8 @@ const CONTAINER_STYLE: CSSProperties = {
   background: 'none',
 };
 
+const STATIC_STYLE: CSSProperties = {...CONTAINER_STYLE, pointerEvents: 'none'};
+
 export function MapView({
   camera,
   padding,
@@ -109,10 +111,7 @@ export function MapView({
       <div
         ref={containerRef}
         data-testid="map-view"
-        style={{
-          ...CONTAINER_STYLE,
-          pointerEvents: isInteractive ? 'auto' : 'none',
-        }}
+        style={isInteractive ? CONTAINER_STYLE : STATIC_STYLE}
       />
       {map && (
         <>
