@@ -1,13 +1,13 @@
 import pLimit from 'p-limit';
-import {getFailureCause} from './failures';
+import {getFailureCause, isOutage} from './failures';
 
 const CONCURRENCY = 4;
-/** After this many in a row, the fault is the connection's and not a file's. */
-const MAX_UNANSWERED_COUNT = 2 * CONCURRENCY;
+/** After this many in a row, the fault does not lie with one file. */
+const MAX_OUTAGE_COUNT = 2 * CONCURRENCY;
 
 /** Transfers a few files at a time, and skips the rest when none can succeed. */
 export class FileTransfers {
-  private unansweredCount = 0;
+  private outageCount = 0;
   private isStorageFull = false;
 
   constructor(private readonly reportError: (error: unknown) => void) {}
@@ -31,16 +31,16 @@ export class FileTransfers {
   }
 
   private canContinue(): boolean {
-    return !this.isStorageFull && this.unansweredCount < MAX_UNANSWERED_COUNT;
+    return !this.isStorageFull && this.outageCount < MAX_OUTAGE_COUNT;
   }
 
   private async attempt(transfer: () => Promise<void>): Promise<void> {
     try {
       await transfer();
-      this.unansweredCount = 0;
+      this.outageCount = 0;
     } catch (error) {
       const cause = getFailureCause(error);
-      this.unansweredCount += cause === 'unreachable' ? 1 : 0;
+      this.outageCount += isOutage(error) ? 1 : 0;
       this.isStorageFull ||=
         cause === 'serverStorageFull' || cause === 'phoneStorageFull';
       this.reportError(error);

@@ -40,6 +40,17 @@ export function isRejection(error: unknown): boolean {
   );
 }
 
+/** True when the request did not reach a working server. */
+export function isOutage(error: unknown): boolean {
+  return hasApiErrorCode(
+    error,
+    'no_response',
+    'unexpected_response',
+    'rate_limited',
+    'database_unavailable',
+  );
+}
+
 export function getFailureCause(error: unknown): FailureCause {
   if (hasApiErrorCode(error, 'no_response')) {
     return 'unreachable';

@@ -1,3 +1,4 @@
+/* eslint-env es2022, node */
 // The child process of startServer: the development server on a temporary
 // database, with an operator's actions available through IPC.
 import {DevModule} from '../../server/dev/dev.module.js';

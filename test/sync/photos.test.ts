@@ -70,9 +70,13 @@ describe('uploads', () => {
     });
   });
 
-  it('stop when the connection answers none of them', async () => {
+  it.each([
+    ['no response', loseRequest],
+    ['a 429', respondWith(429, 'rate_limited')],
+    ["a proxy's 502", respondWith(502)],
+  ])('stop early when each gets %s', async (_, interceptor) => {
     const phone = await launchSignedInPhone(server);
-    interceptRequests(phone, 'PUT /files', loseRequest);
+    interceptRequests(phone, 'PUT /files', interceptor);
     phone.takeRoutes();
 
     await phone.addDocument({photos: buildNumberedImages(40)});
