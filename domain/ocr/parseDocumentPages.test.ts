@@ -92,6 +92,16 @@ describe('several pages', () => {
   });
 });
 
+describe('startDate', () => {
+  it.each([
+    [['Emitida el 05/01/2027', 'Efecto: 23/01/2027'], '2027-01-23'],
+    [['Emitido el 05/01/2027', 'Día de caza: 23/01/2027'], '2027-01-23'],
+    [['Emitida el 05/01/2027', 'Vence: 04/01/2028'], null],
+  ])('for %j is %s', (texts, expected) => {
+    expect(parseDocumentPages([buildLines(...texts)]).startDate).toBe(expected);
+  });
+});
+
 describe('isPermanent', () => {
   it.each([
     [['Validez: PERMANENTE'], true],

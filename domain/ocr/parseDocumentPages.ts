@@ -27,6 +27,8 @@ export interface DocumentFields {
 }
 
 export interface ParsedDocument extends DocumentFields {
+  /** The labelled first day of validity, which may be later than `issueDate`. */
+  startDate: string | null;
   /** The document says that it never expires; `expiryDate` is null. */
   isPermanent: boolean;
   /** A licencia interautonómica; `region` is then the issuer's. */
@@ -73,6 +75,7 @@ export function parseDocumentPages(linesByPage: TextLine[][]): ParsedDocument {
     issueDate: isIssuedBeforeExpiry ? printed.issueDate : null,
     expiryDate,
     region: extractRegion(pages, {type, authority, holderName}),
+    startDate: printed.startDate,
     isPermanent,
     isInterregional: type === 'licence' && isInterregionalLicence(pages),
   };

@@ -1,5 +1,4 @@
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-import {parseISO} from 'date-fns/parseISO';
+import {countDaysBetween} from '../../calendarDate';
 import type {DocumentType} from '../../documents/document';
 import {findFirst, type Page} from '../page/page';
 import {createPhraseFinder} from '../page/phrases';
@@ -9,12 +8,14 @@ import type {DateRole} from './dateRoles';
 
 interface Validity {
   issueDate: string | null;
+  startDate: string | null;
   expiryDate: string | null;
   isPermanent: boolean;
 }
 
 // In order of precedence.
 const ISSUE_ROLES: DateRole[] = ['issue', 'start', 'from', 'date', 'huntDay'];
+const START_ROLES: DateRole[] = ['start', 'from', 'huntDay'];
 const EXPIRY_ROLES: DateRole[] = ['expiry', 'until', 'huntDay', 'validity'];
 
 const NON_EXPIRING_TYPES: (DocumentType | null)[] = [
@@ -31,10 +32,6 @@ const MIN_EXPIRY_DATE = '2010-01-01';
 
 const findPermanenceTerms = createPhraseFinder(PERMANENCE_TERMS);
 
-function countDays(start: string, end: string): number {
-  return differenceInCalendarDays(parseISO(end), parseISO(start));
-}
-
 function getValues(dates: ClassifiedDate[], ...roles: DateRole[]): string[] {
   const matches = dates.filter(date => roles.includes(date.role));
   return [...new Set(matches.map(date => date.value))];
@@ -46,6 +43,18 @@ function getLabelledIssueDate(dates: ClassifiedDate[]): string | null {
     // A renewed policy also prints the start of its first term.
     return role === 'start' ? values.sort().pop() : values[0];
   });
+}
+
+function getStartDate(
+  dates: ClassifiedDate[],
+  expiryDate: string | null,
+): string | null {
+  return findFirst(START_ROLES, role =>
+    getValues(dates, role)
+      .filter(value => !expiryDate || value <= expiryDate)
+      .sort()
+      .pop(),
+  );
 }
 
 /** Returns the candidates of the best role; several mean a contradiction. */
@@ -68,7 +77,7 @@ function getExpiryCandidates(dates: ClassifiedDate[]): string[] | null {
 }
 
 function isWholeYearTerm(start: string, end: string): boolean {
-  const days = countDays(start, end);
+  const days = countDaysBetween(start, end);
   const years = Math.round(days / DAYS_PER_YEAR);
   return years > 0 && Math.abs(days - years * DAYS_PER_YEAR) <= 2;
 }
@@ -90,11 +99,11 @@ function inferExpiryDate(dates: ClassifiedDate[]): string | null {
   const bareValues = getValues(dates, 'bare');
   const hasTerm = getValues(dates, 'bare', 'unknown', ...ISSUE_ROLES).some(
     start =>
-      countDays(start, latest) <= MAX_TERM_DAYS &&
+      countDaysBetween(start, latest) <= MAX_TERM_DAYS &&
       (isWholeYearTerm(start, latest) ||
         (bareValues.includes(start) &&
           bareValues.includes(latest) &&
-          countDays(start, latest) >= MIN_UNLABELLED_TERM_DAYS)),
+          countDaysBetween(start, latest) >= MIN_UNLABELLED_TERM_DAYS)),
   );
   return hasTerm ? latest : null;
 }
@@ -115,7 +124,7 @@ function inferIssueDate(
   }
   const candidates = getValues(dates, 'bare', 'unknown')
     .filter(value => value < expiryDate)
-    .filter(value => countDays(value, expiryDate) <= MAX_TERM_DAYS)
+    .filter(value => countDaysBetween(value, expiryDate) <= MAX_TERM_DAYS)
     .sort();
   return (
     candidates.find(value => isWholeYearTerm(value, expiryDate)) ??
@@ -129,7 +138,7 @@ function isPlausibleExpiry(
   issueDate: string | null,
   type: DocumentType | null,
 ): boolean {
-  const days = issueDate ? countDays(issueDate, expiryDate) : 0;
+  const days = issueDate ? countDaysBetween(issueDate, expiryDate) : 0;
   return (
     expiryDate >= MIN_EXPIRY_DATE &&
     // Only a permit or a policy can last a single day.
@@ -173,6 +182,7 @@ export function extractValidity(
     expiry && isPlausibleExpiry(expiry, issueDate, type) ? expiry : null;
   return {
     issueDate: issueDate ?? inferIssueDate(dates, expiryDate),
+    startDate: getStartDate(dates, expiryDate),
     expiryDate,
     isPermanent,
   };
