@@ -1,5 +1,9 @@
 import {toBase64} from '@exodus/bytes/base64.js';
-import {isStoredPhoto, type PhotoDraft} from '../domain/photos/photo';
+import {
+  isStoredPhoto,
+  type PhotoDraft,
+  THUMBNAIL_JPEG_OPTIONS,
+} from '../domain/photos/photo';
 import type {Unsubscribe} from '../services/subscription';
 import type {AppThunk} from './thunk';
 
@@ -10,9 +14,11 @@ export function readPhotoBytes(
   photo: PhotoDraft,
   variant: PhotoVariant = 'full',
 ): AppThunk<Promise<Uint8Array>> {
-  return async (_dispatch, _getState, {storage}) => {
+  return async (_dispatch, _getState, {images, storage}) => {
     if (!isStoredPhoto(photo)) {
-      return photo.bytes;
+      return variant === 'full'
+        ? photo.bytes
+        : (await images.transform(photo.bytes, THUMBNAIL_JPEG_OPTIONS)).bytes;
     }
     return variant === 'full'
       ? storage.photos.read(photo)

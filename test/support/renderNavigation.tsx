@@ -60,10 +60,21 @@ function correctMergeOptions() {
   });
 }
 
+/** The Mock does not render after `setStackRoot`, which the app uses only in modals. */
+function correctSetStackRoot() {
+  jest
+    .spyOn(Navigation, 'setStackRoot')
+    .mockImplementation(async (id, layout) => {
+      await Navigation.dismissModal(id);
+      return Navigation.showModal({stack: {children: [layout].flat()}});
+    });
+}
+
 /** Renders react-native-navigation's Mock, without an earlier test's screens. */
 export function renderNavigation() {
   mockNativeComponents();
   correctMergeOptions();
+  correctSetStackRoot();
   Navigation.registerComponent(LAUNCH_SCREEN, () => () => null);
   Navigation.dismissAllOverlays();
   Navigation.setRoot({root: {component: {name: LAUNCH_SCREEN}}});

@@ -71,14 +71,18 @@ export function Welcome(): ReactElement {
       <View style={styles.benefits}>
         {BENEFITS.map(({icon, title, detail}) => (
           <View key={icon} style={styles.benefit}>
-            <View style={styles.benefitIcon}>
+            <View style={!isCompact && styles.benefitIcon}>
               <Icon name={icon} color="accentSoft" />
             </View>
             <View style={styles.benefitText}>
-              <AppText variant="bodyStrong" color="onBrand">
+              <AppText
+                variant={isCompact ? 'detailStrong' : 'bodyStrong'}
+                color="onBrand">
                 {formatMessage(title)}
               </AppText>
-              <AppText variant="detail" color="onBrandSecondary">
+              <AppText
+                variant={isCompact ? 'caption' : 'detail'}
+                color="onBrandSecondary">
                 {formatMessage(detail)}
               </AppText>
             </View>
