@@ -67,10 +67,10 @@ const HUNTS: HuntSummary[] = [
     kind: 'other',
     dayOffset: -35,
     time: '09:00',
-    species: ['Perdiz'],
+    species: ['Perdiz roja'],
     report: {
       notes: 'Dos bandos en los rastrojos de arriba.',
-      takes: [createTake('Perdiz', 5)],
+      takes: [createTake('Perdiz roja', 5)],
     },
   },
   {
@@ -96,8 +96,8 @@ const HUNTS: HuntSummary[] = [
     kind: 'other',
     dayOffset: -70,
     time: '08:45',
-    species: ['Perdiz'],
-    report: {takes: [createTake('Perdiz', 4)]},
+    species: ['Perdiz roja'],
+    report: {takes: [createTake('Perdiz roja', 4)]},
   },
   {
     title: 'Montería de apertura',

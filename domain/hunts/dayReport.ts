@@ -18,3 +18,17 @@ export interface DayReport {
   weather: string | null;
   photos: Photo[];
 }
+
+export const MAX_REPORT_PHOTO_COUNT = 20;
+
+/** A hunt has several reports when two phones wrote one before syncing. */
+export function groupReportsByHuntId(
+  reports: DayReport[],
+): Map<string, DayReport[]> {
+  const reportsByHuntId = new Map<string, DayReport[]>();
+  for (const report of reports) {
+    const siblings = reportsByHuntId.get(report.huntId) ?? [];
+    reportsByHuntId.set(report.huntId, [...siblings, report]);
+  }
+  return reportsByHuntId;
+}

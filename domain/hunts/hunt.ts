@@ -23,3 +23,8 @@ export interface Hunt {
   standLat: number | null;
   standLng: number | null;
 }
+
+/** A day report is allowed from then on. */
+export function hasHuntStarted({startsAt}: Hunt, now: number): boolean {
+  return startsAt <= now;
+}

@@ -1,0 +1,53 @@
+import type {LatLng} from '../geo/coordinates';
+import {getHuntStandPosition} from '../geo/huntStand';
+import type {Ground, Stand} from '../grounds/ground';
+import type {Hunt} from './hunt';
+
+export type OwnStand = Pick<Hunt, 'standLabel' | 'standLat' | 'standLng'>;
+
+export const NO_STAND: OwnStand = {
+  standLabel: null,
+  standLat: null,
+  standLng: null,
+};
+
+export function hasOwnStand({standLabel, standLat}: OwnStand): boolean {
+  return standLabel !== null || standLat !== null;
+}
+
+export function isAtPosition(stand: Stand, position: LatLng | null): boolean {
+  return position?.lat === stand.lat && position.lng === stand.lng;
+}
+
+/**
+ * Refers to `stand` by name, so that the hunt follows a later correction of its
+ * position. A name that `ground` repeats also needs the pin.
+ */
+export function chooseGroundStand(
+  stand: Stand,
+  ground: Ground | undefined,
+): OwnStand {
+  const byName = {...NO_STAND, standLabel: stand.name};
+  return isAtPosition(stand, getHuntStandPosition(byName, ground))
+    ? byName
+    : setStandPin(byName, stand);
+}
+
+/** Keeps the pin, unless `label` names one of the ground's stands. */
+export function setStandLabel(
+  {standLat, standLng}: OwnStand,
+  label: string,
+  ground: Ground | undefined,
+): OwnStand {
+  const byName = {...NO_STAND, standLabel: label.trim()};
+  return getHuntStandPosition(byName, ground)
+    ? byName
+    : {...byName, standLat, standLng};
+}
+
+export function setStandPin(
+  {standLabel}: OwnStand,
+  {lat, lng}: LatLng,
+): OwnStand {
+  return {standLabel, standLat: lat, standLng: lng};
+}

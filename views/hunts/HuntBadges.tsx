@@ -1,0 +1,104 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {Badge} from '../../components/Badge';
+import type {Hunt} from '../../domain/hunts/hunt';
+import {useNavigation} from '../../helpers/navigation';
+import {selectCanWriteReport} from '../../store/dayReports';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsGroundDownloaded} from '../../store/tileAreas';
+import {dayReportEditScreen} from '../day-reports/screens';
+import {mapDownloadScreen} from '../map/screens';
+import {BadgeButton} from './BadgeButton';
+import {messages} from './messages';
+import {huntDetailScreen} from './screens';
+import {useDocumentWarnings} from './useDocumentWarnings';
+import {useGround} from './useGround';
+
+function MapBadge({groundId}: {groundId: string}): ReactElement {
+  const {formatMessage} = useIntl();
+  const navigation = useNavigation();
+  const isDownloaded = useAppSelector(state =>
+    selectIsGroundDownloaded(state, groundId),
+  );
+  return isDownloaded ? (
+    <View style={styles.staticBadge}>
+      <Badge tone="success" label={formatMessage(messages.mapDownloaded)} />
+    </View>
+  ) : (
+    <BadgeButton
+      tone="warning"
+      icon="cloud-download"
+      label={formatMessage(messages.mapNotDownloaded)}
+      onPress={() => navigation.open(mapDownloadScreen, {groundId})}
+    />
+  );
+}
+
+interface Props {
+  hunt: Hunt;
+  /** Only an upcoming hunt shows the state of its documents and map. */
+  isUpcoming: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+/** What a hunt still needs. Each badge opens its fix. */
+export function HuntBadges({
+  hunt,
+  isUpcoming,
+  style,
+}: Props): ReactElement | null {
+  const {formatMessage} = useIntl();
+  const navigation = useNavigation();
+  const {ground} = useGround(hunt.groundId);
+  const {warnings, openFix} = useDocumentWarnings(hunt);
+  const canWriteReport = useAppSelector(state =>
+    selectCanWriteReport(state, hunt),
+  );
+  const showsWarnings = isUpcoming && warnings.length > 0;
+  const showsMap = isUpcoming && ground !== undefined;
+  if (!showsWarnings && !showsMap && !canWriteReport) {
+    return null;
+  }
+
+  const huntId = hunt.id;
+  const isOnlyPrompt = warnings.every(({cause}) => cause === 'regionMissing');
+
+  // A document's own screen cannot say why it fails for this hunt, so the
+  // hunt's detail explains first, unless the only cause is an expiry.
+  function reviewDocuments(): void {
+    if (warnings.length === 1 && warnings[0].cause === 'expired') {
+      openFix(warnings[0]);
+    } else {
+      navigation.open(huntDetailScreen, {huntId});
+    }
+  }
+
+  return (
+    <View style={[styles.badges, style]}>
+      {showsWarnings && (
+        <BadgeButton
+          tone={isOnlyPrompt ? 'warning' : 'error'}
+          icon="exclamation-circle-filled"
+          label={formatMessage(messages.reviewDocuments, {
+            count: warnings.length,
+          })}
+          onPress={reviewDocuments}
+        />
+      )}
+      {showsMap && <MapBadge groundId={ground.id} />}
+      {canWriteReport && (
+        <BadgeButton
+          icon="edit"
+          label={formatMessage(messages.writeReport)}
+          onPress={() => navigation.open(dayReportEditScreen, {huntId})}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+  staticBadge: {flexShrink: 1, paddingVertical: 4},
+});

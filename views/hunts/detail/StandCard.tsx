@@ -1,0 +1,121 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {AppText} from '../../../components/AppText';
+import {Badge} from '../../../components/Badge';
+import {Card} from '../../../components/Card';
+import {IconTile} from '../../../components/IconTile';
+import {ListRow} from '../../../components/ListRow';
+import {getHuntStandPosition} from '../../../domain/geo/huntStand';
+import type {Ground} from '../../../domain/grounds/ground';
+import type {Hunt} from '../../../domain/hunts/hunt';
+import type {OwnStand} from '../../../domain/hunts/ownStand';
+import {useNavigation} from '../../../helpers/navigation';
+import {useAction} from '../../../helpers/useAction';
+import {getRegionName} from '../../../i18n/regions';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {saveOwnStand} from '../../../store/hunts';
+import {selectIsGroundDownloaded} from '../../../store/tileAreas';
+import {HuntMapPreview} from '../../map/HuntMapPreview';
+import {mapDownloadScreen} from '../../map/screens';
+import {useShowHuntOnMap} from '../../map/useShowHuntOnMap';
+import {formatOwnStand} from '../formatHunt';
+import {messages} from '../messages';
+import {huntEditScreen, standSheet} from '../screens';
+import {useGround} from '../useGround';
+
+interface Props {
+  hunt: Hunt;
+  isUpcoming: boolean;
+}
+
+function GroundRow({
+  hunt,
+  isUpcoming,
+  ground,
+}: Props & {ground: Ground}): ReactElement {
+  const {formatMessage} = useIntl();
+  const navigation = useNavigation();
+  const showHuntOnMap = useShowHuntOnMap();
+  const isDownloaded = useAppSelector(state =>
+    selectIsGroundDownloaded(state, ground.id),
+  );
+
+  if (isUpcoming && !isDownloaded) {
+    return (
+      <ListRow
+        leading={<IconTile icon="cloud-download" tone="warning" />}
+        title={ground.name}
+        onPress={() =>
+          navigation.open(mapDownloadScreen, {groundId: ground.id})
+        }>
+        <AppText variant="detail" color="warning">
+          {formatMessage(messages.downloadMap)}
+        </AppText>
+      </ListRow>
+    );
+  }
+  return (
+    <ListRow
+      icon="compass"
+      title={ground.name}
+      subtitle={ground.region && getRegionName(ground.region)}
+      badge={
+        isUpcoming && (
+          <Badge tone="success" label={formatMessage(messages.downloaded)} />
+        )
+      }
+      onPress={() => showHuntOnMap(hunt, 'stand')}
+    />
+  );
+}
+
+/** The map preview, the hunter's stand and the ground. */
+export function StandCard({hunt, isUpcoming}: Props): ReactElement {
+  const {formatMessage} = useIntl();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const {ground, isDeleted} = useGround(hunt.groundId);
+  const saveStand = useAction(
+    (stand: OwnStand) => dispatch(saveOwnStand(hunt.id, stand)),
+    formatMessage(messages.saveStandFailed),
+  );
+  const standName = formatOwnStand(hunt);
+  const ownStandLabel = formatMessage(messages.ownStand);
+  const missingStandText = formatMessage(
+    isUpcoming ? messages.standNotDrawn : messages.standNotSet,
+  );
+
+  return (
+    <Card>
+      {getHuntStandPosition(hunt, ground) && <HuntMapPreview hunt={hunt} />}
+      <ListRow
+        icon="aim"
+        title={standName ?? ownStandLabel}
+        subtitle={standName ? ownStandLabel : missingStandText}
+        trailing={
+          <AppText variant="detailStrong" color="primary">
+            {formatMessage(standName ? messages.change : messages.choose)}
+          </AppText>
+        }
+        onPress={() =>
+          navigation.open(standSheet, {
+            groundId: hunt.groundId,
+            value: hunt,
+            onChange: saveStand.run,
+          })
+        }
+      />
+      {ground && (
+        <GroundRow hunt={hunt} isUpcoming={isUpcoming} ground={ground} />
+      )}
+      {isDeleted && (
+        <ListRow
+          icon="compass"
+          title={formatMessage(messages.deletedGround)}
+          subtitle={formatMessage(messages.chooseAnotherGround)}
+          onPress={() => navigation.open(huntEditScreen, {huntId: hunt.id})}
+        />
+      )}
+    </Card>
+  );
+}
