@@ -119,9 +119,13 @@ export function hasRecognizedFields(parsed: ParsedDocument): boolean {
 export function applyRecognizedFields(
   values: DocumentFormValues,
   parsed: ParsedDocument,
+  today: CalendarDate,
 ): DocumentFormValues {
+  const {startDate, issueDate} = parsed;
   const recognized = {
     ...parsed,
+    // A document counts as valid from `issueDate`, so a future start replaces it.
+    issueDate: startDate && startDate > today ? startDate : issueDate,
     region: parsed.isInterregional ? INTERREGIONAL : parsed.region,
   };
   const suggestions: Partial<FormFields> = Object.fromEntries(

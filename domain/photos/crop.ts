@@ -2,10 +2,10 @@ import type {Rectangle, Size} from './photo';
 
 export type GuideShape = 'card' | 'sheet';
 
-/** Width over height of an ID-1 card and of an upright A4 sheet. */
-const GUIDE_ASPECT_RATIOS: Record<GuideShape, number> = {
-  card: 85.6 / 53.98,
-  sheet: 210 / 297,
+/** An ID-1 card and an upright A4 sheet, in millimetres. */
+const GUIDE_SIZES: Record<GuideShape, Size> = {
+  card: {width: 85.6, height: 53.98},
+  sheet: {width: 210, height: 297},
 };
 
 /** As fractions of the camera view. They leave room for its controls. */
@@ -46,6 +46,12 @@ function toRectangle({left, top, right, bottom}: Edges): Rectangle {
   return {left, top, width: right - left, height: bottom - top};
 }
 
+/** Scales `size`, up or down, until it just fits in `bounds`. */
+export function fitInside({width, height}: Size, bounds: Size): Size {
+  const scale = Math.min(bounds.width / width, bounds.height / height);
+  return {width: width * scale, height: height * scale};
+}
+
 export function getFullCrop({width, height}: Size): Rectangle {
   return {left: 0, top: 0, width, height};
 }
@@ -63,12 +69,10 @@ export function snapToPixels(crop: Rectangle, imageSize: Size): Rectangle {
 
 /** In the coordinates of the camera view. */
 export function getGuide(viewSize: Size, shape: GuideShape): Rectangle {
-  const aspectRatio = GUIDE_ASPECT_RATIOS[shape];
-  const width = Math.min(
-    viewSize.width * GUIDE_LAYOUT.maxWidth,
-    viewSize.height * GUIDE_LAYOUT.maxHeight * aspectRatio,
-  );
-  const height = width / aspectRatio;
+  const {width, height} = fitInside(GUIDE_SIZES[shape], {
+    width: viewSize.width * GUIDE_LAYOUT.maxWidth,
+    height: viewSize.height * GUIDE_LAYOUT.maxHeight,
+  });
   return {
     left: (viewSize.width - width) / 2,
     top: viewSize.height * GUIDE_LAYOUT.centerY - height / 2,

@@ -5,7 +5,6 @@ import {Badge} from '../../components/Badge';
 import {DOCUMENT_TYPE_ICONS} from '../../components/documentAppearance';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {PhotoImage} from '../../components/photos/PhotoImage';
 import type {Document} from '../../domain/documents/document';
 import {useNavigation} from '../../helpers/navigation';
 import {createUseStyles} from '../../helpers/styles';
@@ -13,6 +12,7 @@ import {getDocumentQualifier, getDocumentTypeName} from '../../i18n/documents';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/time';
 import {describeValidity} from './documentText';
+import {DocumentThumbnail} from './DocumentThumbnail';
 import {messages} from './messages';
 import {documentDetailScreen} from './screens';
 
@@ -39,14 +39,13 @@ export const DocumentRow = memo(function DocumentRowContent({
   );
   const thumbnail =
     photos.length > 0 ? (
-      <PhotoImage
+      <DocumentThumbnail
         photo={photos[0]}
-        variant="thumbnail"
         hidesFailureText
         style={styles.thumbnail}
       />
     ) : (
-      <View style={styles.thumbnail}>
+      <View style={[styles.thumbnail, styles.placeholder]}>
         <Icon name={DOCUMENT_TYPE_ICONS[type]} color="primary" />
       </View>
     );
@@ -64,14 +63,11 @@ export const DocumentRow = memo(function DocumentRowContent({
 });
 
 const useStyles = createUseStyles(({colors}) => ({
-  thumbnail: {
-    width: 62,
+  thumbnail: {width: 62, borderRadius: 6},
+  placeholder: {
     height: 40,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 6,
-    borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.primaryContainer,
   },
 }));

@@ -32,7 +32,7 @@ export const messages = createMessages('documents', {
 
   type: 'Tipo',
   title: 'Nombre corto (opcional)',
-  titleHint: 'Para distinguirlo de otros iguales, como «Rifle .30-06».',
+  titleHint: 'Para distinguirlo de otros iguales, como «Escopeta del 12».',
   holderName: 'Titular',
   number: 'Número',
   authority: 'Expedido por',
@@ -93,7 +93,7 @@ export const messages = createMessages('documents', {
   replaceTitle: '¿Sustituir el documento anterior?',
   replaceMessage:
     'Las fotos, las fechas y los avisos de «{name}» se cambian por los nuevos.',
-  replaceUndatedMessage:
+  replaceValidMessage:
     '«{name}» sigue en vigor, y sus fotos y fechas se cambian por las nuevas. Si el nuevo aún no ha empezado, cancela y pon en Expedición el día que empieza.',
   replace: 'Sustituir',
   notStartedTitle: 'El nuevo aún no está en vigor',
@@ -140,6 +140,6 @@ export const emptyStatusMessages = createMessages<StatusGroup>(
   {
     valid: 'Aquí aparecen los que no caducan en los próximos 30 días.',
     expiring: 'Ningún documento caduca en los próximos 30 días.',
-    expired: 'Todos tus documentos están al día.',
+    expired: 'No tienes ningún documento pendiente de renovar.',
   },
 );

@@ -54,7 +54,7 @@ export function PdfPageChoice({
         data={pageIndexes}
         extraData={selectedIndexes}
         numColumns={2}
-        initialNumToRender={3}
+        initialNumToRender={4}
         windowSize={3}
         keyExtractor={String}
         contentContainerStyle={styles.pages}

@@ -1,55 +1,37 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {View} from 'react-native';
+import {FlatList, useWindowDimensions} from 'react-native';
+import {AppText} from '../../../components/AppText';
 import {Banner} from '../../../components/Banner';
 import {PhotoImage} from '../../../components/photos/PhotoImage';
-import {usePhotoSource} from '../../../components/photos/usePhotoSource';
 import {photoViewerScreen} from '../../../components/screens';
 import {Touchable} from '../../../components/Touchable';
+import {fitInside} from '../../../domain/photos/crop';
 import type {Photo} from '../../../domain/photos/photo';
 import {useNavigation} from '../../../helpers/navigation';
 import {createUseStyles} from '../../../helpers/styles';
-import {CARD_RADIUS, FIELD_RADIUS} from '../../../helpers/theme';
+import {CARD_RADIUS, SCREEN_MARGIN} from '../../../helpers/theme';
 import {getDocumentPhotoName} from '../../../i18n/documents';
 import {messages} from '../messages';
+import {MissingPhotoBanner} from './MissingPhotoBanner';
 
 /** An upright sheet would otherwise push the details off the screen. */
-const MIN_FRONT_ASPECT_RATIO = 1.2;
+const MAX_PHOTO_HEIGHT = 280;
+
+/** Leaves the edge of the next photo in view. */
+const NEXT_PHOTO_WIDTH = 32;
 
 interface Props {
   photos: Photo[];
   onEdit(): void;
 }
 
-function MissingPhotoBanner({
-  photo,
-  photoName,
-  onEdit,
-}: {photo: Photo; photoName: string} & Pick<
-  Props,
-  'onEdit'
->): ReactElement | null {
-  const {formatMessage} = useIntl();
-  const {status} = usePhotoSource(photo, 'thumbnail');
-  if (status === 'ready' || status === 'loading') {
-    return null;
-  }
-  return (
-    <Banner
-      tone="warning"
-      icon={status === 'photoPending' ? 'cloud-download' : 'file-exclamation'}
-      title={formatMessage(messages[`${status}Title`], {photoName})}
-      message={formatMessage(messages[status])}
-      onPress={onEdit}
-    />
-  );
-}
-
-/** The front at full width, and the other photos as thumbnails. */
+/** A horizontal strip of the photos, and a notice for each missing one. */
 export function DocumentPhotos({photos, onEdit}: Props): ReactElement {
   const styles = useStyles();
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
+  const contentWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
 
   if (photos.length === 0) {
     return (
@@ -62,42 +44,49 @@ export function DocumentPhotos({photos, onEdit}: Props): ReactElement {
       />
     );
   }
-  const frontAspectRatio = Math.max(
-    photos[0].width / photos[0].height,
-    MIN_FRONT_ASPECT_RATIO,
-  );
+  const hasSeveralPhotos = photos.length > 1;
+  const maxSize = {
+    width: contentWidth - (hasSeveralPhotos ? NEXT_PHOTO_WIDTH : 0),
+    height: MAX_PHOTO_HEIGHT,
+  };
   return (
     <>
-      <View style={styles.photos}>
-        {photos.map((photo, index) => (
+      <FlatList
+        horizontal
+        data={photos}
+        initialNumToRender={2}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.stripContent}
+        renderItem={({item: photo, index}) => (
           <Touchable
-            key={photo.id}
             aria-label={formatMessage(messages.openPhoto, {
               photoName: getDocumentPhotoName(index),
             })}
             onPress={() =>
               navigation.open(photoViewerScreen, {photos, initialIndex: index})
             }
-            style={index === 0 && styles.frontButton}>
+            style={styles.item}>
             <PhotoImage
               photo={photo}
-              variant={index === 0 ? 'full' : 'thumbnail'}
-              hidesFailureText={index > 0}
-              style={
-                index === 0
-                  ? [styles.front, {aspectRatio: frontAspectRatio}]
-                  : styles.thumbnail
-              }
+              variant="full"
+              style={[styles.photo, fitInside(photo, maxSize)]}
             />
+            {hasSeveralPhotos && (
+              <AppText variant="detail" color="textSecondary">
+                {getDocumentPhotoName(index)}
+              </AppText>
+            )}
           </Touchable>
-        ))}
-      </View>
+        )}
+      />
       {photos.map((photo, index) => (
         <MissingPhotoBanner
           key={photo.id}
           photo={photo}
           photoName={getDocumentPhotoName(index)}
-          onEdit={onEdit}
+          onReplace={onEdit}
         />
       ))}
     </>
@@ -105,17 +94,11 @@ export function DocumentPhotos({photos, onEdit}: Props): ReactElement {
 }
 
 const useStyles = createUseStyles(({colors}) => ({
-  photos: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  frontButton: {width: '100%'},
-  front: {
+  strip: {flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN},
+  stripContent: {gap: 12, paddingHorizontal: SCREEN_MARGIN},
+  item: {gap: 4},
+  photo: {
     borderRadius: CARD_RADIUS,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-  thumbnail: {
-    width: 88,
-    height: 56,
-    borderRadius: FIELD_RADIUS - 4,
     borderWidth: 1,
     borderColor: colors.border,
   },

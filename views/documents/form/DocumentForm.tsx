@@ -19,8 +19,9 @@ import {
   type JpegImage,
   type PhotoDraft,
 } from '../../../domain/photos/photo';
-import {useAppDispatch} from '../../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {createRecordId} from '../../../store/records';
+import {selectToday} from '../../../store/time';
 import {messages} from '../messages';
 import {DocumentFields} from './DocumentFields';
 import {documentSchema} from './documentSchema';
@@ -55,6 +56,7 @@ export function DocumentForm(props: Props): ReactElement {
   const {edited, renewed, images} = props;
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
   const submitDocument = useSubmitDocument(renewed?.id);
   // Fixed, so that retrying a failed save cannot add the document twice.
   const [id] = useState(() => edited?.id ?? dispatch(createRecordId()));
@@ -74,7 +76,7 @@ export function DocumentForm(props: Props): ReactElement {
       setRecognition('failed');
       return;
     }
-    form.setValues(applyRecognizedFields(form.values, parsed));
+    form.setValues(applyRecognizedFields(form.values, parsed, today));
     setRecognition(hasRecognizedFields(parsed) ? 'found' : 'empty');
   }
 

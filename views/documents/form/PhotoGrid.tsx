@@ -59,7 +59,6 @@ export function PhotoGrid({
             index={index}
             onReplace={image => replacePhoto(photo, image)}
             onRemove={() => setPhotos(photos.filter(other => other !== photo))}
-            style={styles.tile}
           />
         </View>
       ))}
@@ -83,7 +82,6 @@ export function PhotoGrid({
 const useStyles = createUseStyles(({colors}) => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2},
   cell: {width: '50%', padding: GAP / 2},
-  tile: {aspectRatio: 1.58},
   // Alone in its row, the button is wide and low.
   addCell: {flexGrow: 1},
   addButton: {

@@ -1,13 +1,7 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {
-  ActivityIndicator,
-  type StyleProp,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
-import {PhotoImage} from '../../../components/photos/PhotoImage';
 import {usePhotoSource} from '../../../components/photos/usePhotoSource';
 import {menuSheet, photoViewerScreen} from '../../../components/screens';
 import type {MenuItem} from '../../../components/sheets/MenuSheet';
@@ -22,6 +16,7 @@ import {useAppDispatch} from '../../../store/hooks';
 import {cropPhoto, rotatePhoto} from '../../../store/scanImages';
 import {messages as scanMessages} from '../../scan/messages';
 import {photoCropScreen, photoScanScreen} from '../../scan/screens';
+import {DocumentThumbnail} from '../DocumentThumbnail';
 import {messages} from '../messages';
 
 interface Props {
@@ -29,7 +24,6 @@ interface Props {
   index: number;
   onReplace(image: JpegImage): void;
   onRemove(): void;
-  style: StyleProp<ViewStyle>;
 }
 
 /** One photo of the form, which opens the menu of what can be done with it. */
@@ -38,7 +32,6 @@ export function PhotoTile({
   index,
   onReplace,
   onRemove,
-  style,
 }: Props): ReactElement {
   const styles = useStyles();
   const {formatMessage} = useIntl();
@@ -101,9 +94,8 @@ export function PhotoTile({
     <Touchable
       aria-label={formatMessage(messages.photoOptions, {photoName})}
       disabled={rotation.isRunning}
-      onPress={() => navigation.open(menuSheet, {title: photoName, items})}
-      style={style}>
-      <PhotoImage photo={photo} variant="thumbnail" style={styles.photo} />
+      onPress={() => navigation.open(menuSheet, {title: photoName, items})}>
+      <DocumentThumbnail photo={photo} style={styles.photo} />
       <View style={styles.editMark}>
         {rotation.isRunning ? (
           <ActivityIndicator aria-hidden color={colors.onPrimary} />
@@ -116,12 +108,7 @@ export function PhotoTile({
 }
 
 const useStyles = createUseStyles(({colors}) => ({
-  photo: {
-    flex: 1,
-    borderRadius: FIELD_RADIUS,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
+  photo: {width: '100%', borderRadius: FIELD_RADIUS},
   editMark: {
     position: 'absolute',
     right: 6,

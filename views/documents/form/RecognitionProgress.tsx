@@ -8,6 +8,7 @@ import {Header} from '../../../components/Header';
 import {PhotoImage} from '../../../components/photos/PhotoImage';
 import {Screen} from '../../../components/Screen';
 import type {ParsedDocument} from '../../../domain/ocr/parseDocumentPages';
+import {fitInside} from '../../../domain/photos/crop';
 import type {JpegImage} from '../../../domain/photos/photo';
 import {FIELD_RADIUS} from '../../../helpers/theme';
 import {useAppDispatch} from '../../../store/hooks';
@@ -37,10 +38,6 @@ export function RecognitionProgress({
   const dispatch = useAppDispatch();
   const leaveScreen = useLeaveGuard(true);
   const [front] = images;
-  const scale = Math.min(
-    PHOTO_BOX.width / front.width,
-    PHOTO_BOX.height / front.height,
-  );
   const label = formatMessage(messages.recognizing);
   return (
     <Screen
@@ -56,10 +53,7 @@ export function RecognitionProgress({
         <PhotoImage
           photo={front}
           variant="full"
-          style={[
-            styles.photo,
-            {width: front.width * scale, height: front.height * scale},
-          ]}
+          style={[styles.photo, fitInside(front, PHOTO_BOX)]}
         />
         <AppText role="heading" variant="title" isCentered>
           {label}

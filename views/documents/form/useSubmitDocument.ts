@@ -73,11 +73,12 @@ export function useSubmitDocument(
     replaced: Document,
     draft: Draft<Document>,
   ): Promise<void> {
-    const mayBeEarly = draft.issueDate === null && isValidOn(replaced, today);
+    // Recognition may have missed a future start, so the user is asked about it.
+    const isStillValid = isValidOn(replaced, today);
     const isConfirmed = await dialogs.confirm({
       title: formatMessage(messages.replaceTitle),
       message: formatMessage(
-        mayBeEarly ? messages.replaceUndatedMessage : messages.replaceMessage,
+        isStillValid ? messages.replaceValidMessage : messages.replaceMessage,
         {name: getDocumentName(replaced)},
       ),
       confirmLabel: formatMessage(messages.replace),
