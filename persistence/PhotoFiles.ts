@@ -6,7 +6,7 @@ import {createId} from './ids';
 import type {StorageContext} from './storageContext';
 
 /** The directory of a file, which is also its associated data. */
-export type PhotoVariant = 'photos' | 'thumbnails';
+type PhotoVariant = 'photos' | 'thumbnails';
 
 const VARIANTS: PhotoVariant[] = ['thumbnails', 'photos'];
 const FILE_NAME_PATTERN = /^[\w-]+$/;

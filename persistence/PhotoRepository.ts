@@ -8,7 +8,7 @@ import type {StorageContext} from './storageContext';
 import {METADATA_KEYS} from './storageKeys';
 
 /** `pending`: not downloaded yet. `lost`: neither here nor on the server. */
-export type PhotoAvailability = 'available' | 'pending' | 'lost';
+type PhotoAvailability = 'available' | 'pending' | 'lost';
 
 export class PhotoRepository {
   private readonly availabilityChanges = createEmitter<string>();

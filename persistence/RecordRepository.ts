@@ -32,7 +32,7 @@ import type {PhotoRepository} from './PhotoRepository';
 import {type RecordVersion, toRecordVersion} from './recordCodec';
 import type {StorageContext} from './storageContext';
 
-export interface LoadResult<Kind extends RecordKind> {
+interface LoadResult<Kind extends RecordKind> {
   records: RecordOfKind<Kind>[];
   /** Entries that are corrupt or have a newer format version. */
   unreadableCount: number;

@@ -1,6 +1,6 @@
 import type {Unsubscribe} from '../services/subscription';
 
-export interface Emitter<Event> {
+interface Emitter<Event> {
   addListener(listener: (event: Event) => void): Unsubscribe;
   emit(event: Event): void;
 }

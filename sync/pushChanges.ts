@@ -18,7 +18,7 @@ interface PageItem {
   change: Schemas['Change'];
 }
 
-export interface PushResult {
+interface PushResult {
   /** Versions that lost or tied. They stay queued until a pull tells which. */
   staleEntries: Entry[];
   /** The server asked for files, which the next push uploads. */
