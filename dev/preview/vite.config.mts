@@ -29,6 +29,13 @@ export default defineConfig(({command}) => ({
     react(),
     createTesseractAssetsPlugin(),
     createTileServerPlugin(),
+    {
+      // Vite watches files outside `root` one by one, and loses a replaced one.
+      name: 'watch-project',
+      configureServer({watcher}) {
+        watcher.add(resolvePath('../..'));
+      },
+    },
   ],
   define: {
     global: 'globalThis',
@@ -83,6 +90,11 @@ export default defineConfig(({command}) => ({
     port: PORT,
     strictPort: true,
     hmr: process.env.PREVIEW_HMR !== 'off',
+    watch: {
+      ignored: ['android', 'build', 'ios', 'screenshots', 'server'].map(
+        directory => resolvePath(`../../${directory}/**`),
+      ),
+    },
   },
   preview: {port: PORT},
   build: {
