@@ -117,6 +117,19 @@ describe('enterPassphrase', () => {
     expect(outcome).toBe('wrongPassphrase');
   });
 
+  it('leads to sign-in when the session ended meanwhile', async () => {
+    await launchSignedInPhone(server);
+    const phone = await launchPhoneAtPassphraseStep();
+    await server.query('DELETE FROM sessions');
+
+    const outcome = await phone.engine.enterPassphrase(PASSPHRASE);
+
+    expect([outcome, phone.state.accountStep]).toEqual([
+      'sessionExpired',
+      'sessionExpired',
+    ]);
+  });
+
   it('is asked again after a restart', async () => {
     await launchSignedInPhone(server);
     const phone = await launchPhoneAtPassphraseStep();

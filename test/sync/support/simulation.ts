@@ -104,6 +104,10 @@ export class Simulation {
         await phone.beginSignIn(SUBJECTS[0]);
       }
       await phone.completeAccountSteps();
+      // A phone at a passphrase step meets its 401 only when the user answers.
+      if (phone.state.accountStep === 'sessionExpired') {
+        await phone.completeAccountSteps();
+      }
     }
     for (const phone of [...this.phones, ...this.phones]) {
       await phone.sync();
