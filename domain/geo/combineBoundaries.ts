@@ -1,18 +1,16 @@
 import type {Polygon, Position} from 'geojson';
 import type {Boundary} from './coordinates';
 import {GroundFileError} from './GroundFileError';
-import {buildPolygon, isSamePosition} from './polygon';
+import {
+  buildPolygon,
+  isSamePosition,
+  joinParts,
+  roundCoordinate,
+} from './polygon';
 import {MIN_RING_VERTICES, simplifyRings} from './simplifyRings';
 
 /** Counts the closing position of each ring. */
 export const MAX_BOUNDARY_POINTS = 5000;
-
-// Six decimals are about 11 cm.
-const COORDINATE_SCALE = 1e6;
-
-function roundCoordinate(degrees: number): number {
-  return Math.round(degrees * COORDINATE_SCALE) / COORDINATE_SCALE;
-}
 
 function roundRing(ring: Position[]): Position[] {
   return ring
@@ -57,13 +55,9 @@ function simplifyParts(parts: Position[][][]): Position[][][] {
 export function combineBoundaries(
   polygons: readonly Polygon[],
 ): Boundary | null {
-  const parts = simplifyParts(
-    buildParts(polygons.map(polygon => polygon.coordinates.map(roundRing))),
+  return joinParts(
+    simplifyParts(
+      buildParts(polygons.map(polygon => polygon.coordinates.map(roundRing))),
+    ),
   );
-  if (parts.length === 0) {
-    return null;
-  }
-  return parts.length === 1
-    ? {type: 'Polygon', coordinates: parts[0]}
-    : {type: 'MultiPolygon', coordinates: parts};
 }

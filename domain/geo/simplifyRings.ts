@@ -1,5 +1,6 @@
 import type {Position} from 'geojson';
 import KDBush from 'kdbush';
+import {getCrossProduct} from './polygon';
 
 export const MIN_RING_VERTICES = 3;
 
@@ -15,11 +16,6 @@ interface Corner {
   previousIndex: number;
   nextIndex: number;
   area: number;
-}
-
-/** Twice the signed area; positive when the vertices turn anticlockwise. */
-function getCrossProduct(a: Position, b: Position, c: Position): number {
-  return (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
 }
 
 function getCorners(rings: Position[][], vertices: Position[]): Corner[] {

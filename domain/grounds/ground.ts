@@ -14,3 +14,8 @@ export interface Ground {
   boundary: Boundary | null;
   stands: Stand[];
 }
+
+export type GroundGeometry = Pick<Ground, 'boundary' | 'stands'>;
+
+/** Applies to the name of a ground and of a stand. */
+export const MAX_NAME_LENGTH = 60;

@@ -1,7 +1,44 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
+import {useIntl} from 'react-intl';
+import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
+import {RecordsGate} from '../../components/RecordsGate';
 import {Screen} from '../../components/Screen';
+import {selectGround} from '../../store/grounds';
+import {useAppSelector} from '../../store/hooks';
+import {GroundForm} from './GroundForm';
+import {messages} from './messages';
 
-export function GroundEdit(_props: {groundId?: string}): ReactElement {
-  return <Screen header={<Header variant="close" title="GroundEdit" />}>{null}</Screen>;
+interface Props {
+  /** Omitted for a new ground. */
+  groundId?: string;
+  onSaved?(groundId: string): void;
+}
+
+export function GroundEdit({groundId, onSaved}: Props): ReactElement {
+  const {formatMessage} = useIntl();
+  const stored = useAppSelector(state => selectGround(state, groundId ?? ''));
+  // Retained, so that a deletion by sync does not discard the user's edits.
+  const [edited, setEdited] = useState(stored);
+  if (stored && stored !== edited) {
+    setEdited(stored);
+  }
+
+  if (edited || groundId === undefined) {
+    return <GroundForm edited={edited} onSaved={onSaved} />;
+  }
+  return (
+    <Screen
+      header={
+        <Header variant="close" title={formatMessage(messages.editTitle)} />
+      }>
+      <RecordsGate kinds={['ground']}>
+        <EmptyState
+          icon="environment"
+          title={formatMessage(messages.missingTitle)}
+          message={formatMessage(messages.missingMessage)}
+        />
+      </RecordsGate>
+    </Screen>
+  );
 }

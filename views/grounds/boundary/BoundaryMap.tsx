@@ -1,0 +1,140 @@
+import {type ReactElement, useMemo, useRef, useState} from 'react';
+import {type MessageDescriptor, useIntl} from 'react-intl';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {GroundMapView} from '../../../components/map/GroundMapView';
+import {MapButton} from '../../../components/map/MapButton';
+import {mapColors} from '../../../components/map/mapColors';
+import {useIsConnected} from '../../../components/map/useIsConnected';
+import type {MapController} from '../../../components/map/useMapCamera';
+import {usePosition} from '../../../components/map/usePosition';
+import {MAX_BOUNDARY_POINTS} from '../../../domain/geo/combineBoundaries';
+import type {LatLng} from '../../../domain/geo/coordinates';
+import {type Camera, getVisibleBounds} from '../../../domain/geo/viewport';
+import {getVisibleStands} from '../../../domain/geo/visibleStands';
+import {
+  addVertex,
+  hasRoomForVertex,
+  moveVertex,
+} from '../../../domain/grounds/boundaryDraft';
+import {SCREEN_MARGIN} from '../../../helpers/theme';
+import {useDialogs} from '../../../helpers/useDialogs';
+import type {MapMarker} from '../../../services/map';
+import {useAppSelector} from '../../../store/hooks';
+import {selectIsGroundDownloaded} from '../../../store/tileAreas';
+import {MapHint} from '../../map/MapHint';
+import type {GeometryEditorProps} from '../GeometryCard';
+import {boundaryMessages as messages} from '../messages';
+import type {BoundaryEditor} from './useBoundaryDraft';
+
+// Below this zoom a finger covers kilometres, so a first press zooms in.
+const MIN_DRAWING_ZOOM = 10;
+const ZOOM_STEP = 3;
+
+interface Props extends Pick<GeometryEditorProps, 'ground'> {
+  editor: BoundaryEditor;
+}
+
+export function BoundaryMap({ground, editor}: Props): ReactElement {
+  const {draft, boundary, vertices, selectedIndex, applyDraft} = editor;
+  const {formatMessage} = useIntl();
+  const dialogs = useDialogs();
+  const windowSize = useWindowDimensions();
+  const mapRef = useRef<MapController>(null);
+  const [camera, setCamera] = useState<Camera | null>(null);
+  const {position} = usePosition();
+  const isDownloaded = useAppSelector(state =>
+    selectIsGroundDownloaded(state, ground.id),
+  );
+  const hasTerrain = useIsConnected() || isDownloaded;
+  const visible = useMemo(
+    () =>
+      camera
+        ? getVisibleStands(vertices, camera, windowSize, selectedIndex)
+        : {indexes: [], hiddenCount: 0},
+    [vertices, camera, windowSize, selectedIndex],
+  );
+  const zoom = camera?.zoom ?? MIN_DRAWING_ZOOM;
+  const needsZoom = vertices.length === 0 && zoom < MIN_DRAWING_ZOOM;
+
+  function handlePress(point: LatLng): void {
+    if (needsZoom) {
+      mapRef.current?.fitBounds(
+        getVisibleBounds({center: point, zoom: zoom + ZOOM_STEP}, windowSize),
+      );
+    } else if (selectedIndex !== null) {
+      applyDraft(moveVertex(draft, vertices[selectedIndex], point));
+    } else if (hasRoomForVertex(draft)) {
+      applyDraft(addVertex(draft, point, zoom));
+    } else {
+      dialogs.alert({
+        title: formatMessage(messages.vertexLimitTitle),
+        message: formatMessage(messages.vertexLimitMessage, {
+          max: MAX_BOUNDARY_POINTS,
+        }),
+      });
+    }
+  }
+
+  function getHint(): MessageDescriptor {
+    if (selectedIndex !== null) {
+      return messages.moveHint;
+    }
+    if (!hasTerrain && vertices.length === 0) {
+      return messages.offlineHint;
+    }
+    if (needsZoom) {
+      return messages.zoomHint;
+    }
+    if (!boundary || draft.some(ring => ring.isTraced)) {
+      return messages.traceHint;
+    }
+    return visible.hiddenCount > 0
+      ? messages.hiddenVerticesHint
+      : messages.editHint;
+  }
+
+  const handles = visible.indexes.map((index): MapMarker => {
+    const vertex = vertices[index];
+    const isSelected = index === selectedIndex;
+    return {
+      id: `vertex-${index}`,
+      kind: isSelected ? 'selectedHandle' : 'handle',
+      position: vertex,
+      label: formatMessage(messages.vertex, {number: index + 1}),
+      onPress: () => editor.selectVertex(isSelected ? null : index),
+      onDragEnd: point => applyDraft(moveVertex(draft, vertex, point)),
+    };
+  });
+
+  return (
+    <GroundMapView
+      ref={mapRef}
+      ground={{...ground, boundary}}
+      position={position}
+      lines={editor.incompleteRings
+        .filter(points => points.length > 1)
+        .map((points, index) => ({
+          id: `incomplete-${index}`,
+          points,
+          color: mapColors.boundary,
+        }))}
+      markers={handles}
+      onPress={handlePress}
+      onViewportChange={setCamera}>
+      <MapHint text={formatMessage(getHint())} />
+      {position && (
+        <View style={styles.positionButton}>
+          <MapButton
+            icon="aim"
+            label={formatMessage(messages.showPosition)}
+            onPress={() => mapRef.current?.centerOn(position)}
+          />
+        </View>
+      )}
+    </GroundMapView>
+  );
+}
+
+const styles = StyleSheet.create({
+  positionButton: {position: 'absolute', right: SCREEN_MARGIN, bottom: 32},
+});
