@@ -46,9 +46,10 @@ export function Header({
       </View>
     );
   }
+  const sideStyle = [styles.side, Boolean(action) && styles.wideSide];
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           icon={variant === 'back' ? 'left' : 'close'}
           label={formatMessage(commonMessages[variant])}
@@ -65,7 +66,7 @@ export function Header({
         style={styles.barTitle}>
         {title}
       </AppText>
-      <View style={[styles.side, styles.trailingSide]}>{action}</View>
+      <View style={[sideStyle, styles.trailingSide]}>{action}</View>
     </View>
   );
 }
@@ -111,7 +112,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: 4,
   },
-  side: {flexGrow: 1, flexShrink: 0, flexBasis: 84},
+  side: {flexGrow: 1, flexShrink: 0, flexBasis: MIN_TOUCH_SIZE},
+  // Both sides widen with an action, which keeps the title centred.
+  wideSide: {flexBasis: 92},
   trailingSide: {alignItems: 'flex-end'},
   barTitle: {flexShrink: 1},
   action: {

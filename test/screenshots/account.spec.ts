@@ -51,6 +51,7 @@ test('account', async ({openApp, captureScreen}) => {
   await app.selectTab('Ajustes');
   await captureScreen('account-settings');
   await app.screen.getByRole('button', {name: /Copia cifrada/}).click();
+  await expect(app.screen.getByText('Tu cuenta')).toBeVisible();
   await captureScreen('account');
   await setSyncState(app, {...UP_TO_DATE, status: 'offline', pendingCount: 3});
   await captureScreen('account-offline');

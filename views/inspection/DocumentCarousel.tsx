@@ -59,7 +59,6 @@ export function DocumentCarousel({documents, onClose}: Props): ReactElement {
           <AppText
             variant="detail"
             color="textSecondary"
-            numberOfLines={2}
             maxFontSizeMultiplier={1.3}>
             {joinDetails([
               getDocumentQualifier(currentDocument),

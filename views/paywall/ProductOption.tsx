@@ -34,7 +34,7 @@ export function ProductOption({
       style={[styles.option, isSelected && styles.selected]}>
       <SelectionMark isSelected={isSelected} />
       <View style={styles.text}>
-        <View>
+        <View style={styles.name}>
           <AppText variant="bodyStrong">
             {formatMessage(messages.productName, {period})}
           </AppText>
@@ -69,6 +69,7 @@ const useStyles = createUseStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   selected: {padding: 14, borderWidth: 2, borderColor: colors.primary},
+  name: {flexGrow: 1, flexBasis: 90},
   text: {
     flex: 1,
     flexDirection: 'row',
