@@ -1,10 +1,10 @@
 import {array, object, string} from 'yup';
+import {createTextSchema} from '../../components/forms/createTextSchema';
 import type {DayReport} from '../../domain/hunts/dayReport';
 import {normalizeName} from '../../domain/normalizeName';
 import type {PhotoDraft} from '../../domain/photos/photo';
 import type {Draft} from '../../domain/records';
 import {intl} from '../../i18n/intl';
-import {createTextSchema} from '../hunts/createTextSchema';
 import {messages} from './messages';
 
 const MAX_TAKE_COUNT = 999;

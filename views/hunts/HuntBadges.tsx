@@ -6,7 +6,10 @@ import type {Hunt} from '../../domain/hunts/hunt';
 import {useNavigation} from '../../helpers/navigation';
 import {selectCanWriteReport} from '../../store/dayReports';
 import {useAppSelector} from '../../store/hooks';
-import {selectIsGroundDownloaded} from '../../store/tileAreas';
+import {
+  selectIsGroundDownloaded,
+  selectTileAreasStatus,
+} from '../../store/tileAreas';
 import {dayReportEditScreen} from '../day-reports/screens';
 import {mapDownloadScreen} from '../map/screens';
 import {BadgeButton} from './BadgeButton';
@@ -55,8 +58,9 @@ export function HuntBadges({
   const canWriteReport = useAppSelector(state =>
     selectCanWriteReport(state, hunt),
   );
+  const isMapStatusKnown = useAppSelector(selectTileAreasStatus) !== 'loading';
   const showsWarnings = isUpcoming && warnings.length > 0;
-  const showsMap = isUpcoming && ground !== undefined;
+  const showsMap = isUpcoming && isMapStatusKnown && ground !== undefined;
   if (!showsWarnings && !showsMap && !canWriteReport) {
     return null;
   }

@@ -9,11 +9,10 @@ import {Header, HeaderAction} from '../../../components/Header';
 import {RecordsGate} from '../../../components/RecordsGate';
 import {Screen} from '../../../components/Screen';
 import {SectionTitle} from '../../../components/SectionTitle';
+import {useDeletion} from '../../../components/useDeletion';
 import {toCalendarDate} from '../../../domain/calendarDate';
 import type {Hunt} from '../../../domain/hunts/hunt';
 import {useNavigation} from '../../../helpers/navigation';
-import {useAction} from '../../../helpers/useAction';
-import {useDialogs} from '../../../helpers/useDialogs';
 import {commonMessages} from '../../../i18n/commonMessages';
 import {
   selectCanWriteReport,
@@ -103,7 +102,6 @@ export function HuntDetail({huntId}: {huntId: string}): ReactElement {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
   const hunt = useAppSelector(state => selectHunt(state, huntId));
   const reportCount = useAppSelector(
     state => selectHuntReports(state, huntId).length,
@@ -112,18 +110,17 @@ export function HuntDetail({huntId}: {huntId: string}): ReactElement {
     state => hunt !== undefined && selectCanWriteReport(state, hunt),
   );
 
-  const deletion = useAction(async (target: Hunt) => {
-    const isConfirmed = await dialogs.confirm({
-      title: formatMessage(messages.deleteTitle, {title: target.title}),
+  const deletion = useDeletion<Hunt>({
+    describe: ({title}) => ({
+      title: formatMessage(messages.deleteTitle, {title}),
       message: formatMessage(messages.deleteMessage, {reportCount}),
-      confirmLabel: formatMessage(commonMessages.delete),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    }),
+    async perform(target) {
       await dispatch(deleteHunt(target));
       await navigation.close();
-    }
-  }, formatMessage(messages.deleteFailed));
+    },
+    errorTitle: formatMessage(messages.deleteFailed),
+  });
 
   const header = (
     <Header

@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {AppText} from '../../../components/AppText';
-import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
-import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
+import {Touchable} from '../../../components/Touchable';
 import {getHuntStandPosition} from '../../../domain/geo/huntStand';
 import type {Ground} from '../../../domain/grounds/ground';
 import type {Hunt} from '../../../domain/hunts/hunt';
@@ -14,7 +13,8 @@ import {useAction} from '../../../helpers/useAction';
 import {getRegionName} from '../../../i18n/regions';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {saveOwnStand} from '../../../store/hunts';
-import {selectIsGroundDownloaded} from '../../../store/tileAreas';
+import {selectDownloadStatus} from '../../../store/tileAreas';
+import {DownloadBadge} from '../../map/DownloadBadge';
 import {HuntMapPreview} from '../../map/HuntMapPreview';
 import {mapDownloadScreen} from '../../map/screens';
 import {useShowHuntOnMap} from '../../map/useShowHuntOnMap';
@@ -36,35 +36,24 @@ function GroundRow({
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
   const showHuntOnMap = useShowHuntOnMap();
-  const isDownloaded = useAppSelector(state =>
-    selectIsGroundDownloaded(state, ground.id),
+  const status = useAppSelector(state =>
+    selectDownloadStatus(state, ground.id),
   );
-
-  if (isUpcoming && !isDownloaded) {
-    return (
-      <ListRow
-        leading={<IconTile icon="cloud-download" tone="warning" />}
-        title={ground.name}
-        onPress={() =>
-          navigation.open(mapDownloadScreen, {groundId: ground.id})
-        }>
-        <AppText variant="detail" color="warning">
-          {formatMessage(messages.downloadMap)}
-        </AppText>
-      </ListRow>
-    );
-  }
+  const needsDownload = isUpcoming && status !== 'ready';
+  const regionName = ground.region && getRegionName(ground.region);
   return (
     <ListRow
       icon="compass"
       title={ground.name}
-      subtitle={ground.region && getRegionName(ground.region)}
-      badge={
-        isUpcoming && (
-          <Badge tone="success" label={formatMessage(messages.downloaded)} />
-        )
+      subtitle={
+        needsDownload ? formatMessage(messages.downloadMap) : regionName
       }
-      onPress={() => showHuntOnMap(hunt, 'stand')}
+      badge={isUpcoming && <DownloadBadge status={status} />}
+      onPress={() =>
+        needsDownload
+          ? navigation.open(mapDownloadScreen, {groundId: ground.id})
+          : showHuntOnMap(hunt, 'stand')
+      }
     />
   );
 }
@@ -74,6 +63,7 @@ export function StandCard({hunt, isUpcoming}: Props): ReactElement {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const showHuntOnMap = useShowHuntOnMap();
   const {ground, isDeleted} = useGround(hunt.groundId);
   const saveStand = useAction(
     (stand: OwnStand) => dispatch(saveOwnStand(hunt.id, stand)),
@@ -87,7 +77,13 @@ export function StandCard({hunt, isUpcoming}: Props): ReactElement {
 
   return (
     <Card>
-      {getHuntStandPosition(hunt, ground) && <HuntMapPreview hunt={hunt} />}
+      {getHuntStandPosition(hunt, ground) && (
+        <Touchable
+          aria-label={formatMessage(messages.showStandOnMap)}
+          onPress={() => showHuntOnMap(hunt, 'stand')}>
+          <HuntMapPreview hunt={hunt} />
+        </Touchable>
+      )}
       <ListRow
         icon="aim"
         title={standName ?? ownStandLabel}

@@ -1,12 +1,12 @@
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 import {object, string} from 'yup';
+import {createTextSchema} from '../../../components/forms/createTextSchema';
 import {type CalendarDate, toCalendarDate} from '../../../domain/calendarDate';
 import type {Hunt} from '../../../domain/hunts/hunt';
 import {NO_STAND} from '../../../domain/hunts/ownStand';
 import type {Draft} from '../../../domain/records';
 import {intl} from '../../../i18n/intl';
-import {createTextSchema} from '../createTextSchema';
 import {messages} from '../messages';
 
 export interface HuntFormValues extends Omit<Draft<Hunt>, 'startsAt'> {
