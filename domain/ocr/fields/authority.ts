@@ -10,7 +10,9 @@ import {findTitles} from './documentType';
 
 type AuthorityKind = keyof typeof AUTHORITY_TERMS;
 
-const findAuthorityTerms = createPhraseFinder(AUTHORITY_TERMS, {isExact: true});
+export const findAuthorityTerms = createPhraseFinder(AUTHORITY_TERMS, {
+  isExact: true,
+});
 
 /** The bodies that issue each type, in order of precedence. */
 const KINDS_BY_TYPE: Record<DocumentType, AuthorityKind[]> = {

@@ -18,6 +18,8 @@ const RANGE_SEPARATOR =
   /^\W*(?:-|\b(?:al?|ao|hasta|fins|ata)\b)[a-z\d' ]{0,12}$/;
 const RANGE_CONTINUATION =
   /^ *(?:- ?\d|(?:al|a|hasta|fins|ata)(?: el| al)?(?: \d|$))/;
+/** In lowercase, these qualify the noun before them and start no field. */
+const VALIDITY_ADJECTIVE = /^(?:v[aáà]lid[oa]?|vigente?|valeder[oa]|vigor)\b/;
 const LIST_SEPARATOR = /^(?:, \d\d?)* (?:y|i|e)(?: el| o)? $|^ ?\/? ?$/;
 /** "En Soria, a" or "Lugo,", as printed before the date of a signature. */
 const SIGNATURE_PLACE =
@@ -76,7 +78,7 @@ function isIgnoredDeadline({text, labels}: Block, label: Label): boolean {
   const isDependent =
     label.kind === 'until' ||
     label.kind === 'from' ||
-    text.startsWith('válid', label.start);
+    VALIDITY_ADJECTIVE.test(text.slice(label.start));
   return (
     isDependent &&
     previous?.kind === 'ignoredDate' &&

@@ -1,4 +1,5 @@
 import type {DocumentType} from '../../documents/document';
+import {hasValidCheckLetter} from '../../documents/idNumber';
 import {findDates} from '../page/dates';
 import {isNumberLabel, type LabelKind} from '../page/labels';
 import {findFirst, type Page} from '../page/page';
@@ -15,7 +16,7 @@ import {findPersonalNumber} from './personalNumber';
 /** The labels of each type's own number, in order of precedence. */
 const LABELS_BY_TYPE: Record<Exclude<DocumentType, 'idCard'>, LabelKind[]> = {
   licence: ['licenceNumber', 'number', 'cardNumber'],
-  insurance: ['policyNumber', 'certificateNumber', 'number'],
+  insurance: ['policyNumber', 'certificateNumber', 'number', 'memberNumber'],
   federation: [
     'federationNumber',
     'licenceNumber',
@@ -41,6 +42,7 @@ const YEAR_OR_SEASON =
 const LABEL_ADJECTIVE = /^ [a-z]+[ai]d[oa]:/i;
 /** A DNI from the previous column, merged into the same line. */
 const LEADING_DNI = /^\d{8}[A-Z] (?=\S*\d{3})/;
+const DETACHED_CHECK_LETTER = /^\W*\d{8} [A-Z]\b/;
 const STATUTE_NUMBER = /^\d{1,3}\/(?:19|20)\d\d$/;
 
 function maskDates(text: string): string {
@@ -73,7 +75,15 @@ function parseIdentifier(text: string): string | null {
     !/^(?:,\d|\s?(?:€|eur|años))/i.test(value.split(identifier)[1]) &&
     !isYearOrSeason(identifier) &&
     identifier.length <= MAX_NUMBER_LENGTH;
-  return isIdentifier ? repairIdentifier(identifier) : null;
+  if (!isIdentifier) {
+    return null;
+  }
+  const personalNumber = findPersonalNumber(
+    DETACHED_CHECK_LETTER.exec(value)?.[0] ?? '',
+  );
+  return personalNumber && hasValidCheckLetter(personalNumber)
+    ? personalNumber
+    : repairIdentifier(identifier);
 }
 
 function isPersonalNumber(identifier: string): boolean {

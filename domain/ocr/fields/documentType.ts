@@ -1,9 +1,11 @@
 import type {DocumentType} from '../../documents/document';
 import type {Block, Page} from '../page/page';
-import {createPhraseFinder} from '../page/phrases';
-import {countWords, foldText} from '../page/words';
+import {createPhraseFinder, createPhraseMatcher} from '../page/phrases';
+import {splitWords} from '../page/words';
 import {
   INTERREGIONAL_TERMS,
+  NON_HEADING_WORDS,
+  SUBJECT_LABELS,
   TYPE_HINTS,
   TYPE_LETTERHEADS,
   TYPE_TITLES,
@@ -13,6 +15,8 @@ export const findTitles = createPhraseFinder(TYPE_TITLES);
 const findLetterheadTerms = createPhraseFinder(TYPE_LETTERHEADS);
 const findHints = createPhraseFinder(TYPE_HINTS, {isExact: true});
 const findInterregionalTerms = createPhraseFinder(INTERREGIONAL_TERMS);
+const hasSubjectLabel = createPhraseMatcher(SUBJECT_LABELS);
+const nonHeadingWords = new Set(NON_HEADING_WORDS.join(' ').split(' '));
 
 const FIRST_HEADING_SCORE = 10;
 const HEADING_SCORE = 5;
@@ -23,16 +27,12 @@ const MAX_HINT_SCORE = 4;
 const MAX_HEADING_WORD_COUNT = 10;
 /** With less text than this, an unmatched document is unknown, not "other". */
 const MIN_FULL_TEXT_BLOCK_COUNT = 5;
-const NON_HEADING =
-  /^(?:servicio|seccion|negociado|unidad|oficina|incluye|debe|requiere)\b/;
-
-const SUBJECT_FIELD =
-  /concepto|tipo|documento|asunto|descripcion|producto|ramo|tramite|tasa/;
 
 function isHeading({text}: Block): boolean {
+  const words = splitWords(text);
   return (
-    countWords(text) <= MAX_HEADING_WORD_COUNT &&
-    !NON_HEADING.test(foldText(text))
+    words.length <= MAX_HEADING_WORD_COUNT &&
+    !nonHeadingWords.has(words[0]?.text)
   );
 }
 
@@ -41,8 +41,8 @@ function scoreTypes(blocks: Block[]): Map<DocumentType, number> {
   let headingScore = FIRST_HEADING_SCORE;
   for (const block of blocks) {
     findTitles(block.text).forEach(({kind, start}, index) => {
-      const prefix = foldText(block.text.slice(0, start));
-      const isOtherField = prefix.includes(':') && !SUBJECT_FIELD.test(prefix);
+      const prefix = block.text.slice(0, start);
+      const isOtherField = prefix.includes(':') && !hasSubjectLabel(prefix);
       const isTitle = index === 0 && isHeading(block) && !isOtherField;
       const score = isTitle ? headingScore : MENTION_SCORE;
       scores.set(kind, Math.max(score, scores.get(kind) ?? 0));

@@ -8,6 +8,7 @@ import {
   type Block,
   type Page,
 } from '../page/page';
+import {createPhraseMatcher} from '../page/phrases';
 import {
   findOccurrences,
   getValueBlocks,
@@ -15,7 +16,8 @@ import {
   isFieldLabel,
   type LabelOccurrence,
 } from '../page/values';
-import {countWords, foldText} from '../page/words';
+import {countWords} from '../page/words';
+import {SIGNATORY_TERMS} from '../vocabulary/names';
 import {formatProperName} from './capitalization';
 import {
   HONORIFIC,
@@ -24,8 +26,8 @@ import {
   parseNamePart,
 } from './personName';
 
-const SIGNATORY =
-  /\b(?:president[ea]?|secretari[oa]|director|directora|jef[ea]|fdo|firmado|representante|en calidad|como titular|titular del coto)\b/;
+const mentionsSignatory = createPhraseMatcher(SIGNATORY_TERMS);
+
 const NAME_WORD = '[A-ZÀ-Ý][A-Za-zÀ-ÿ-]+';
 const LEADING_NAME_WORD = `(?:${NAME_WORD},? (?:(?:de|del|la|los|i|y) ){0,2})`;
 const CAPITALIZED_RUN = new RegExp(
@@ -136,9 +138,7 @@ function findNameAfterHonorific({text}: Block): string | null {
   const parts = text.split(HONORIFIC);
   return findFirst([...parts.keys()].slice(1), index => {
     const context = parts[index - 1].slice(-25) + parts[index].slice(0, 90);
-    return SIGNATORY.test(foldText(context))
-      ? null
-      : parseFullName(parts[index]);
+    return mentionsSignatory(context) ? null : parseFullName(parts[index]);
   });
 }
 
@@ -166,7 +166,7 @@ function findKnownName(page: Page): string | null {
     const context = page
       .slice(Math.max(0, index - 1), index + 2)
       .map(block => block.text);
-    if (SIGNATORY.test(foldText(context.join(' ')))) {
+    if (mentionsSignatory(context.join(' '))) {
       return null;
     }
     return findFirst(page[index].text.match(CAPITALIZED_RUN) ?? [], run => {
@@ -190,10 +190,13 @@ export function extractHolderName(
   const blocks = pages.flat();
   const findByLabel = (...kinds: LabelKind[]): string | null =>
     findFirst(kinds, kind => findLabelledName(pages, kind));
+  // "Nombre" labels the full name only where the surnames have no field.
+  const hasSurnameField = findFields(pages, 'surname').length > 0;
   return (
     findByLabel('hunter', 'fullName', 'invertedName') ??
     findFirst(pages, findSplitName) ??
-    findByLabel('grantee', 'holder', 'givenName') ??
+    findByLabel('grantee', 'holder') ??
+    (hasSurnameField ? null : findByLabel('givenName')) ??
     findFirst(blocks, findNameAfterHonorific) ??
     findByLabel('policyholder') ??
     findFirst(blocks, findNameBeforeIdNumber) ??

@@ -1,10 +1,17 @@
 import {findLabels, isCaptionText} from '../page/labels';
 import {foldText, splitWords} from '../page/words';
-import {GIVEN_NAMES, NON_PERSON_WORDS} from '../vocabulary/names';
+import {
+  GIVEN_NAMES,
+  NON_PERSON_FIRST_WORDS,
+  NON_PERSON_WORDS,
+} from '../vocabulary/names';
 import {formatProperName, isParticle} from './capitalization';
 
 const givenNames = new Set(GIVEN_NAMES.join(' ').split(' '));
 const nonPersonWords = new Set(NON_PERSON_WORDS.join(' ').split(' '));
+const nonPersonFirstWords = new Set(
+  NON_PERSON_FIRST_WORDS.join(' ').split(' '),
+);
 
 const HONORIFIC_SOURCE =
   '(?:D\\.? ?[ªº°*?%a2]\\.?|D\\.|D(?= ?/)|D[ñn]a\\.?|DÑA\\.?|[Dd]o[ñn]a|DOÑA|[Dd]on|DON|Sra?\\.|SRA?\\.)';
@@ -16,6 +23,8 @@ const NAME_WORD =
 /** The "/a" of "Asegurado/a", punctuation, and a DNI printed before the name. */
 const LEADING_NOISE = /^(?:\/a\b)?(?:\W*[XYZ]?\d{7,8}[A-Z]\b)?[^A-Za-zÀ-ÿ]*/;
 const MAX_NAME_WORD_COUNT = 8;
+/** Printed beside the name on a DNI. */
+const NATIONALITY_CODE = 'ESP';
 
 export function isGivenName(word: string): boolean {
   return givenNames.has(foldText(word));
@@ -68,24 +77,33 @@ function moveSurnamesLast(words: string[]): string[] {
   return [...words.slice(index), ...words.slice(0, index)];
 }
 
-function splitNameParts(text: string): string[][] {
+function isPersonName(words: string[], afterComma: string[]): boolean {
+  const foldedWords = splitWords(words.join(' ')).map(word => word.text);
+  return (
+    words.length <= MAX_NAME_WORD_COUNT &&
+    !foldedWords.some(word => nonPersonWords.has(word)) &&
+    (!nonPersonFirstWords.has(foldedWords[0]) || afterComma.some(isGivenName))
+  );
+}
+
+/** Returns the name's words before and after its comma. */
+function splitNameParts(text: string): [string[], string[]] {
   const value = ` ${text.replace(LEADING_NOISE, '')}`;
   const honorific = HONORIFIC.exec(value);
   const name = value.slice(honorific?.index === 0 ? honorific[0].length : 1);
   const [first, second = ''] = cutAtLabel(name).split(',');
   const words = takeNameWords(first);
   const isComplete = words.length === first.trim().split(' ').length;
-  const parts = [words, isComplete ? takeNameWords(second) : []];
-  const isPerson =
-    words.length <= MAX_NAME_WORD_COUNT &&
-    !splitWords(words.join(' ')).some(word => nonPersonWords.has(word.text));
-  return isPerson ? parts : [[], []];
+  const afterComma = isComplete ? takeNameWords(second) : [];
+  return isPersonName(words, afterComma) ? [words, afterComma] : [[], []];
 }
 
 /** Reads a given name or surnames from the start of `text`. */
 export function parseNamePart(text: string): string | null {
   const [words] = splitNameParts(text);
-  return words.length > 0 && !/^ESP$/.test(words[0]) ? words.join(' ') : null;
+  return words.length > 0 && words[0] !== NATIONALITY_CODE
+    ? words.join(' ')
+    : null;
 }
 
 /** Reads a full name from the start of `text`, and puts the given name first. */

@@ -5,6 +5,7 @@ import {createPhraseFinder} from '../page/phrases';
 import {findOccurrences, getValueTexts} from '../page/values';
 import {foldText, splitWords} from '../page/words';
 import {GROUND_PREFIXES, REGION_TERMS} from '../vocabulary/regions';
+import {findAuthorityTerms} from './authority';
 
 interface RegionContext {
   type: DocumentType | null;
@@ -21,8 +22,13 @@ const NATIONAL_TYPES: (DocumentType | null)[] = [
   'idCard',
 ];
 const GROUND_NUMBER = /\b([A-Z]{1,2})[ -]{1,3}\d\d[.,]?\d{3}\b(?![/-])/;
-const PUBLIC_BODY =
-  /\b(?:junta|gobierno|govern|comunidad|comunitat|principado|generalitat|xunta|diputacion|aldundia|cabildo|consell|federacio|federacion|ciudad autonoma)\b/;
+/** Bodies whose name gives their region, unlike a club's or a company's. */
+const REGIONAL_BODY_KINDS = [
+  'government',
+  'basqueGovernment',
+  'federation',
+  'basqueFederation',
+];
 const PROVINCE_FIELD = /\(([^()]+)\)|\bprovincia\b(.{0,25})/;
 
 /** Returns the region that `texts` name, or null when they name several. */
@@ -65,11 +71,17 @@ export function extractRegion(
   pages: Page[],
   {type, authority, holderName}: RegionContext,
 ): RegionCode | null {
-  const issuer = foldText(authority ?? '');
-  if (NATIONAL_TYPES.includes(type) || /federacion espanola/.test(issuer)) {
+  const issuer = authority ?? '';
+  const issuerKinds = findAuthorityTerms(issuer).map(term => term.kind);
+  if (
+    NATIONAL_TYPES.includes(type) ||
+    issuerKinds.includes('nationalFederation')
+  ) {
     return null;
   }
-  const issuerRegion = PUBLIC_BODY.test(issuer)
+  const issuerRegion = issuerKinds.some(kind =>
+    REGIONAL_BODY_KINDS.includes(kind),
+  )
     ? getOnlyRegion([issuer])
     : null;
   if (issuerRegion || type === 'other') {

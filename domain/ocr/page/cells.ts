@@ -6,7 +6,6 @@ import {countWords, foldText} from './words';
 /** A run of text that reads continuously: a table cell, heading or paragraph. */
 export interface Cell {
   text: string;
-
   box: Box | null;
 }
 

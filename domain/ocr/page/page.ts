@@ -36,7 +36,6 @@ export function buildPage(lines: TextLine[]): Page {
   const cleanLines = truncateLines(lines)
     .map(({text, frame}) => ({
       text: text
-
         .normalize('NFC')
         .replace(MISREAD_CAPITAL_I, '$1I')
         .replace(/[\s_]+|\.{3,}/g, ' ')

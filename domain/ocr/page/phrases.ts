@@ -95,3 +95,11 @@ export function createPhraseFinder<Kind extends string>(
     return phrases;
   };
 }
+
+/** Returns a function that tests whether a text contains one of `phrases`. */
+export function createPhraseMatcher(
+  phrases: string[],
+): (text: string) => boolean {
+  const findPhrases = createPhraseFinder({match: phrases}, {isExact: true});
+  return text => findPhrases(text).length > 0;
+}

@@ -38,6 +38,7 @@ export const TYPE_TITLES: Vocabulary<DocumentType> = {
   weaponGuide: ['guía de pertenencia, guía de arma, guia de pertinença'],
   weaponLicence: [
     'licencia de armas, licencia de arma, permiso de armas, llicència de armes',
+    'licencia para armas',
     'autorización temporal de uso de armas, autorización especial de armas',
   ],
   hunterExam: [
@@ -57,6 +58,7 @@ export const TYPE_TITLES: Vocabulary<DocumentType> = {
     'licencia de pesca, permiso de pesca, llicència de pesca, licenza de pesca',
     'permiso de conducción, permiso de conducir, permiso de circulación',
     'tarjeta sanitaria, certificado médico, informe de aptitud psicofísica',
+    'certificado de aptitud psicofísica',
     'tarjeta europea de armas, animales de compañía, cesión de arma',
     'cesión temporal, préstamo de arma',
   ],
@@ -100,6 +102,16 @@ export const TYPE_HINTS: Vocabulary<DocumentType> = {
     'reino de españa, extranjero',
   ],
 };
+
+/** First words of a short line that mentions a title without being one. */
+export const NON_HEADING_WORDS = [
+  'servicio seccion negociado unidad oficina incluye debe requiere',
+];
+
+/** Labels of the fields whose value says what the document is. */
+export const SUBJECT_LABELS = [
+  'concepto, tipo, documento, asunto, descripción, producto, ramo, trámite, tasa',
+];
 
 export const INTERREGIONAL_TERMS = {
   interregional: ['interautonómica, interautonómico, licencia única de caza'],

@@ -9,7 +9,7 @@ export const DATE_LABELS = {
     'concesión, concedida, concedido, otorgada, fecha de firma, firmado, firmada',
     'dada en, dado en, hecho en, tramitada, tramitado',
     'lugar y fecha, fecha de resolución, fecha del certificado',
-    'expedició, emissió, emesa, emès, expedit, signat, asinado',
+    'expedició, emissió, emesa, emès, expedit, lliurat, lliurada, signat, asinado',
     'emate data, emate eguna, jaulkipen data, jaulkitze data, igorpen data',
     'date of issue, issue date, issued',
   ],
@@ -68,6 +68,7 @@ export const DATE_LABELS = {
     'primera expedición, veda, periodo hábil, época hábil, temporada hábil',
     'vacuna, vacunación, revacunación, dni válido hasta, caducidad del dni',
     'último día de pago, último día de ingreso, caducidad de la copia, caducitat còpia',
+    'plan de ordenación, plan técnico, plan cinegético',
     'cancelación, validez del dni, devolver, devolución, plazo',
   ],
   date: ['fecha, fechas, f, fec, data, date'],
@@ -86,7 +87,7 @@ export const NAME_LABELS = {
   holder: [
     'titular, persona titular, propietario, propietaria, interesado, interesada',
     'solicitante, sujeto pasivo, contribuyente, declarante, aspirante, alumno',
-    'identificación del titular, propiedad, cliente, obligado al pago',
+    'identificación del titular, propiedad, cliente, paciente, obligado al pago',
     'propietari, persoa titular, titularra, holder',
   ],
   fullName: [
@@ -112,6 +113,7 @@ export const NAME_LABELS = {
     'a favor, a nombre, autoriza a, concede a, otorga a, expedida a, expedido a',
     'certifica que, certifico que, certificamos que, constar que, acredita que',
     'concedida a, pertenece a, expedida a favor, expedido a favor, garantiza a',
+    'otorgado a, otorgada a, concedido a, emitido a, emitida a',
     'acredita a, conceder a, autorizo a, autorízase a, autoritza a, concedeix a',
   ],
   policyholder: [

@@ -31,8 +31,22 @@ export const LABEL_LIKE_NAMES = ['vicente', 'terrero'];
 /** Words that show that a value is an organization or a heading, not a person. */
 export const NON_PERSON_WORDS = [
   'sociedad societat sociedade club asociacion junta ayuntamiento federacion',
-  'gobierno comunidad consejeria direccion ministerio guardia seguro seguros mutua',
-  'compania sl sa coto finca caza caca cazadores licencia permiso tarjeta documento',
+  'gobierno comunidad consejeria direccion ministerio seguro seguros mutua civil',
+  'compania sl sa caza caca cazadores licencia permiso tarjeta documento',
   'certificado datos fecha servicio delegacion departamento seccion oficina',
-  'agencia reserva parque sede electronica medio ambiente general ejemplar generalitat responsabilidad',
+  'agencia sede electronica medio ambiente general generalitat responsabilidad',
+];
+
+/** These start a place name or a heading, but can be a surname elsewhere. */
+export const NON_PERSON_FIRST_WORDS = [
+  'coto finca reserva parque guardia ejemplar',
+];
+
+/** Phrases that mark a nearby name as the signatory's, not the holder's. */
+export const SIGNATORY_TERMS = [
+  'president, presidente, presidenta, secretario, secretaria, director, directora',
+  'jefe, jefa, gerente, apoderado, apoderada, administrador, administradora',
+  'interventor, interventora, delegado territorial, delegado provincial',
+  'fdo, firmado, representante, representación, en calidad, como titular',
+  'titular del coto',
 ];
