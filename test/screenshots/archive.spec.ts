@@ -22,35 +22,42 @@ async function createExport(app: PreviewApp) {
   return {name: 'morral.zip', mimeType: 'application/zip', buffer};
 }
 
-test('export and import', async ({openApp, captureScreen}) => {
+test('export', async ({openApp, captureScreen}) => {
   const app = await openApp({sampleData: true});
   await openFromSettings(app, 'Exportar todo');
   await expect(getButton(app, 'Crear la copia')).toBeVisible();
   await captureScreen('archive-export');
-  const file = await createExport(app);
+  await createExport(app);
   await expect(app.screen.getByText('Copia entregada')).toBeVisible();
   await captureScreen('archive-export-shared');
-  await getButton(app, 'Hecho').click();
+});
 
+test('import', async ({openApp, captureScreen}) => {
+  const app = await openApp();
+  const source = await openApp({sampleData: true});
+  await openFromSettings(source, 'Exportar todo');
+  const file = await createExport(source);
+
+  await openFromSettings(app, 'Exportar todo');
+  await expect(getButton(app, 'Entendido')).toBeVisible();
+  await captureScreen('archive-export-empty');
+  await getButton(app, 'Entendido').click();
   await getButton(app, 'Importar una copia').click();
   await captureScreen('archive-import');
-  await app.pickFiles(getButton(app, 'Elegir el archivo'), file);
+  const pickButton = getButton(app, 'Elegir el archivo');
+  const buffer = file.buffer.subarray(0, 5000);
+  await app.pickFiles(pickButton, {...file, buffer});
+  await expect(app.screen.getByText(/está dañado/)).toBeVisible();
+  await captureScreen('archive-import-failed');
+  await app.pickFiles(pickButton, file);
+  await expect(app.screen.getByText('Copia importada')).toBeVisible();
+  await captureScreen('archive-import-report');
+
+  await getButton(app, 'Hecho').click();
+  await getButton(app, 'Importar una copia').click();
+  await app.pickFiles(pickButton, file);
   await expect(app.screen.getByText('Ya lo tenías todo')).toBeVisible();
   await captureScreen('archive-import-unchanged');
-
-  const emptyApp = await openApp();
-  await openFromSettings(emptyApp, 'Exportar todo');
-  await captureScreen('archive-export-empty');
-  await getButton(emptyApp, 'Entendido').click();
-  await getButton(emptyApp, 'Importar una copia').click();
-  const pickButton = getButton(emptyApp, 'Elegir el archivo');
-  const buffer = file.buffer.subarray(0, 5000);
-  await emptyApp.pickFiles(pickButton, {...file, buffer});
-  await expect(emptyApp.screen.getByText(/está dañado/)).toBeVisible();
-  await captureScreen('archive-import-failed');
-  await emptyApp.pickFiles(pickButton, file);
-  await expect(emptyApp.screen.getByText('Copia importada')).toBeVisible();
-  await captureScreen('archive-import-report');
 });
 
 test('export problems and progress', async ({openApp, captureScreen}) => {

@@ -70,20 +70,19 @@ export function ExportPreview({onExport}: {onExport(): void}): ReactElement {
       <OmissionBanners {...plan} />
       <SectionTitle>{formatMessage(messages.contents)}</SectionTitle>
       <Card>
-        {CONTENT_KINDS.map(kind => (
-          <ListRow
-            key={kind}
-            icon={CONTENT_ICONS[kind]}
-            title={formatMessage(messages[kind])}
-            trailing={
-              <AppText variant="title">
-                {formatNumber(
-                  countContent(kind, plan.records, plan.photos.length),
-                )}
-              </AppText>
-            }
-          />
-        ))}
+        {CONTENT_KINDS.map(kind => {
+          const count = countContent(kind, plan.records, plan.photos.length);
+          return count > 0 ? (
+            <ListRow
+              key={kind}
+              icon={CONTENT_ICONS[kind]}
+              title={formatMessage(messages[kind])}
+              trailing={
+                <AppText variant="title">{formatNumber(count)}</AppText>
+              }
+            />
+          ) : null;
+        })}
       </Card>
       <AppText variant="detail" color="textSecondary">
         {formatMessage(messages.exportNote, {

@@ -6,9 +6,11 @@ import {errorMessages} from './messages';
 
 /** Smaller sizes would be rounded to "0 MB". */
 const MIN_SHOWN_BYTES = 100_000;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function formatArchiveSize(sizeBytes: number): string {
-  return formatByteSize(Math.max(sizeBytes, MIN_SHOWN_BYTES));
+  const text = formatByteSize(Math.max(sizeBytes, MIN_SHOWN_BYTES));
+  return text.replace(' ', NO_BREAK_SPACE);
 }
 
 export function describeArchiveError(error: unknown): string {
