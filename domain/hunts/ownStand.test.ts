@@ -36,3 +36,9 @@ it('keeps the pin under a label that the ground does not have', () => {
 it("drops the pin when the label names one of the ground's stands", () => {
   expect(setStandLabel(PINNED_STAND, 'puesto 1', ground).standLat).toBeNull();
 });
+
+it('drops the pin of the previous label', () => {
+  const previous = {...PINNED_STAND, standLabel: '14'};
+
+  expect(setStandLabel(previous, '7', undefined).standLat).toBeNull();
+});

@@ -33,16 +33,20 @@ export function chooseGroundStand(
     : setStandPin(byName, stand);
 }
 
-/** Keeps the pin, unless `label` names one of the ground's stands. */
+/**
+ * Keeps the pin when `label` is unchanged, or names an unlabelled pin and none
+ * of the ground's stands. Otherwise the pin may belong to another stand.
+ */
 export function setStandLabel(
-  {standLat, standLng}: OwnStand,
+  {standLabel, standLat, standLng}: OwnStand,
   label: string,
   ground: Ground | undefined,
 ): OwnStand {
   const byName = {...NO_STAND, standLabel: label.trim()};
-  return getHuntStandPosition(byName, ground)
-    ? byName
-    : {...byName, standLat, standLng};
+  const namesPin =
+    standLabel === byName.standLabel ||
+    (standLabel === null && getHuntStandPosition(byName, ground) === null);
+  return namesPin ? {...byName, standLat, standLng} : byName;
 }
 
 export function setStandPin(

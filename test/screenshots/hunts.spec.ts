@@ -12,8 +12,15 @@ const [nextHunt, laterHunt, , reportedHunt] = getSampleHunts(TODAY);
 const [report] = getSampleDayReports();
 const {licence, expiredLicence, insurance} = getSampleDocuments(TODAY);
 
-function press(app: PreviewApp, name: string | RegExp) {
-  return app.screen.getByRole('button', {name}).first().click();
+/** Resolves once another screen is on top, since each one loads on demand. */
+async function navigate(app: PreviewApp, buttonName: string | RegExp) {
+  const previousScreen = await app.screen.elementHandle();
+  await app.screen.getByRole('button', {name: buttonName}).first().click();
+  await expect
+    .poll(() =>
+      app.screen.evaluate((screen, other) => screen === other, previousScreen),
+    )
+    .toBe(false);
 }
 
 function scrollTo(app: PreviewApp, text: string) {
@@ -29,16 +36,17 @@ test('upcoming hunt', async ({openApp, captureScreen}) => {
   await captureScreen('hunts-home');
   await app.selectTab('Cacerías');
   await captureScreen('hunts-list');
-  await press(app, /Montería El Robledo/);
+  await navigate(app, /Montería El Robledo/);
+  await app.screen.getByTestId('map-view').waitFor();
   await captureScreen('hunts-detail');
-  await press(app, /Mi puesto/);
+  await navigate(app, /Mi puesto/);
   await captureScreen('hunts-stand-sheet');
-  await app.pressBack();
-  await press(app, 'Editar');
+  await navigate(app, 'Cerrar');
+  await navigate(app, 'Editar');
   await captureScreen('hunts-edit');
   await scrollTo(app, 'Normas');
   await captureScreen('hunts-edit-end');
-  await press(app, /^Especies/);
+  await navigate(app, /^Especies/);
   await captureScreen('hunts-species-sheet');
   await app.screen.getByLabel('Busca o escribe').fill('pato');
   await captureScreen('hunts-species-search');
@@ -47,17 +55,17 @@ test('upcoming hunt', async ({openApp, captureScreen}) => {
 test('day report', async ({openApp, captureScreen}) => {
   const app = await openApp({sampleData: true});
   await app.selectTab('Cacerías');
-  await press(app, /Batida Los Quejigos/);
+  await navigate(app, /Batida Los Quejigos/);
   await captureScreen('hunts-detail-started');
-  await press(app, 'Escribir parte');
+  await navigate(app, 'Escribir parte');
   await captureScreen('reports-new');
-  await app.pressBack();
-  await press(app, 'Volver');
-  await press(app, /Montería La Umbría/);
+  await navigate(app, 'Cerrar');
+  await navigate(app, 'Volver');
+  await navigate(app, /Montería La Umbría/);
   await captureScreen('reports-detail');
-  await press(app, 'Editar parte');
+  await navigate(app, 'Editar parte');
   await captureScreen('reports-edit');
-  await press(app, 'Ver la foto 2 de 6');
+  await navigate(app, 'Ver la foto 2 de 6');
   await captureScreen('reports-viewer');
 });
 
@@ -66,11 +74,11 @@ test('no hunts', async ({openApp, captureScreen}) => {
   await captureScreen('hunts-home-empty');
   await app.selectTab('Cacerías');
   await captureScreen('hunts-empty');
-  await press(app, 'Apuntar una cacería');
-  await press(app, 'Guardar');
+  await navigate(app, 'Apuntar una cacería');
+  await app.screen.getByRole('button', {name: 'Guardar'}).click();
   await expect(app.screen.getByText('Ponle un nombre')).toBeVisible();
   await captureScreen('hunts-edit-invalid');
-  await press(app, /^Mi puesto/);
+  await navigate(app, /^Mi puesto/);
   await app.screen.getByLabel('Número o nombre').fill('Traviesa 3');
   await captureScreen('hunts-stand-typed');
 });
@@ -91,12 +99,12 @@ test('warnings and long names', async ({openApp, captureScreen}) => {
   await captureScreen('hunts-home-today');
   await app.selectTab('Cacerías');
   await captureScreen('hunts-list-today');
-  await press(app, /Navalejemplo/);
+  await navigate(app, /Navalejemplo/);
   await captureScreen('hunts-detail-warnings');
   await scrollTo(app, 'Mi puesto');
   await captureScreen('hunts-detail-warnings-end');
-  await press(app, 'Volver');
-  await press(app, /Valdelacasa/);
+  await navigate(app, 'Volver');
+  await navigate(app, /Valdelacasa/);
   await captureScreen('hunts-detail-deleted-ground');
 });
 
@@ -120,9 +128,9 @@ test('reports from another phone', async ({openApp, captureScreen}) => {
   });
   await app.selectTab('Cacerías');
   await captureScreen('reports-list');
-  await press(app, /Guardado el/);
+  await navigate(app, /Guardado el/);
   await captureScreen('reports-orphan');
-  await press(app, 'Volver');
-  await press(app, /Montería La Umbría/);
+  await navigate(app, 'Volver');
+  await navigate(app, /Montería La Umbría/);
   await captureScreen('reports-second');
 });

@@ -7,7 +7,7 @@ import {messages} from './messages';
 
 /** "Jabalí ×1" */
 export function formatTake({species, count}: SpeciesTotal): string {
-  return `${getSpeciesName(species)} ×${count}`;
+  return `${getSpeciesName(species)}\u00a0×${count}`;
 }
 
 /** "Jabalí ×1, ciervo ×2 · 6 fotos" */

@@ -9,7 +9,7 @@ import {MIN_TOUCH_SIZE} from '../../helpers/theme';
 interface Props
   extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
   label: string;
-  icon?: IconName;
+  icon: IconName;
   isFilled?: boolean;
   onPress(): void;
 }
@@ -26,13 +26,7 @@ export function Chip({
       aria-label={label}
       style={[styles.chip, isFilled && styles.filled]}
       {...touchableProps}>
-      {icon && (
-        <Icon
-          name={icon}
-          size={16}
-          color={isFilled ? 'onPrimary' : 'primary'}
-        />
-      )}
+      <Icon name={icon} size={16} color={isFilled ? 'onPrimary' : 'primary'} />
       <AppText
         variant="bodyStrong"
         color={isFilled ? 'onPrimary' : 'primary'}
@@ -55,7 +49,7 @@ const useStyles = createUseStyles(({colors}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 16,
+    paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: colors.primaryContainer,

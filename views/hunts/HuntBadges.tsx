@@ -3,7 +3,10 @@ import {useIntl} from 'react-intl';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Badge} from '../../components/Badge';
 import type {Hunt} from '../../domain/hunts/hunt';
+import type {DocumentWarning} from '../../domain/hunts/readiness';
 import {useNavigation} from '../../helpers/navigation';
+import {intl} from '../../i18n/intl';
+import {getRegionName} from '../../i18n/regions';
 import {selectCanWriteReport} from '../../store/dayReports';
 import {useAppSelector} from '../../store/hooks';
 import {
@@ -17,6 +20,22 @@ import {messages} from './messages';
 import {huntDetailScreen} from './screens';
 import {useDocumentWarnings} from './useDocumentWarnings';
 import {useGround} from './useGround';
+
+function summarizeWarnings(warnings: DocumentWarning[]): string {
+  const warning = warnings.length === 1 ? warnings[0] : undefined;
+  switch (warning?.cause) {
+    case 'regionMissing':
+      return intl.formatMessage(messages.setLicenceRegion);
+    case 'regionNotCovered':
+      return intl.formatMessage(messages.addLicence, {
+        region: getRegionName(warning.region),
+      });
+    default:
+      return intl.formatMessage(messages.reviewDocuments, {
+        count: warnings.length,
+      });
+  }
+}
 
 function MapBadge({groundId}: {groundId: string}): ReactElement {
   const {formatMessage} = useIntl();
@@ -45,7 +64,7 @@ interface Props {
   style: StyleProp<ViewStyle>;
 }
 
-/** What a hunt still needs. Each badge opens its fix. */
+/** What a hunt still needs. A badge opens its fix, or the detail if it has several. */
 export function HuntBadges({
   hunt,
   isUpcoming,
@@ -67,27 +86,18 @@ export function HuntBadges({
 
   const huntId = hunt.id;
   const isOnlyPrompt = warnings.every(({cause}) => cause === 'regionMissing');
-
-  // A document's own screen cannot say why it fails for this hunt, so the
-  // hunt's detail explains first, unless the only cause is an expiry.
-  function reviewDocuments(): void {
-    if (warnings.length === 1 && warnings[0].cause === 'expired') {
-      openFix(warnings[0]);
-    } else {
-      navigation.open(huntDetailScreen, {huntId});
-    }
-  }
-
   return (
     <View style={[styles.badges, style]}>
       {showsWarnings && (
         <BadgeButton
           tone={isOnlyPrompt ? 'warning' : 'error'}
           icon="exclamation-circle-filled"
-          label={formatMessage(messages.reviewDocuments, {
-            count: warnings.length,
-          })}
-          onPress={reviewDocuments}
+          label={summarizeWarnings(warnings)}
+          onPress={() =>
+            warnings.length === 1
+              ? openFix(warnings[0])
+              : navigation.open(huntDetailScreen, {huntId})
+          }
         />
       )}
       {showsMap && <MapBadge groundId={ground.id} />}

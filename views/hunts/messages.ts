@@ -14,8 +14,8 @@ export const messages = createMessages('hunts', {
   today: 'Hoy',
   tomorrow: 'Mañana',
   yesterday: 'Ayer',
-  inDays: 'dentro de {count, number} días',
-  daysAgo: 'hace {count, number} días',
+  inDays: 'dentro de {count, number}\u00a0días',
+  daysAgo: 'hace {count, number}\u00a0días',
 
   nextHunt: 'Próxima cacería',
   todayHunts: '{count, plural, one {Cacería} other {Cacerías}} de hoy',
@@ -23,6 +23,8 @@ export const messages = createMessages('hunts', {
   addHuntDetail: 'Te avisamos si algún documento caduca antes.',
   reviewDocuments:
     'Revisa {count, plural, one {# documento} other {# documentos}}',
+  setLicenceRegion: 'Indica la comunidad de tu licencia',
+  addLicence: 'Añade tu licencia de {region}',
   mapDownloaded: 'Mapa descargado',
   mapNotDownloaded: 'Mapa sin descargar',
 
@@ -54,7 +56,7 @@ export const messages = createMessages('hunts', {
   choose: 'Elegir',
   change: 'Cambiar',
   showStandOnMap: 'Ver el puesto en el mapa',
-  downloadMap: 'Descarga el mapa antes de salir',
+  downloadMap: 'Descarga el mapa',
   chooseAnotherGround: 'Elige otro para esta cacería',
   organiserRole: 'Organiza',
   organiserContact: 'Contacto del organizador',
@@ -76,7 +78,7 @@ export const messages = createMessages('hunts', {
   newTitle: 'Nueva cacería',
   editTitle: 'Editar cacería',
   title: 'Nombre',
-  titlePlaceholder: 'Montería en la sierra',
+  titlePlaceholder: 'Por ejemplo, Montería del Pinar',
   titleRequired: 'Ponle un nombre a la cacería.',
   kindLabel: 'Modalidad',
   otherKind: 'Otra',

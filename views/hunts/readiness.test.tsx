@@ -20,10 +20,17 @@ function renderHunt(...documents) {
 
 describe.each(['Inicio', 'Cacerías'])('on the tab %s', tab => {
   it.each([
-    ['Revisa 1 documento', 'DocumentDetail'],
-    ['Mapa sin descargar', 'MapDownload'],
-  ])('opens the fix of "%s"', async (badge, expected) => {
-    const app = await renderHunt(insurance);
+    ['Revisa 1 documento', 'DocumentDetail', [insurance]],
+    ['Revisa 2 documentos', 'HuntDetail', [insurance, buildDocument()]],
+    ['Añade tu licencia de Extremadura', 'MenuSheet', [buildDocument()]],
+    [
+      'Indica la comunidad de tu licencia',
+      'DocumentEdit',
+      [buildDocument({region: null})],
+    ],
+    ['Mapa sin descargar', 'MapDownload', []],
+  ])('opens the fix of "%s" in %s', async (badge, expected, documents) => {
+    const app = await renderHunt(...documents);
     await app.pressTab(tab);
 
     await app.press(badge);
@@ -54,6 +61,11 @@ describe('in the detail', () => {
       buildDocument({region: null}),
       'DocumentEdit',
     ],
+    [
+      'No tienes guardada ninguna licencia de Extremadura. Añádela.',
+      buildDocument({region: 'ES-CM'}),
+      'MenuSheet',
+    ],
   ])('opens the fix of "%s"', async (message, document, expected) => {
     const app = await renderHunt(document);
     await app.press(/El Ejemplo/);
@@ -63,18 +75,6 @@ describe('in the detail', () => {
     expect(app.getScreenName()).toBe(expected);
   });
 
-  it("asks for the licence of the ground's region", async () => {
-    const app = await renderHunt(buildDocument({region: 'ES-CM'}));
-
-    await app.press('Revisa 1 documento');
-
-    expect(
-      app.getByText(
-        'No tienes guardada ninguna licencia de Extremadura. Añádela.',
-      ),
-    ).toBeOnTheScreen();
-  });
-
   it('makes no claim when there is no warning', async () => {
     const app = await renderHunt(buildDocument({region: 'ES-EX'}));
 
@@ -82,6 +82,17 @@ describe('in the detail', () => {
 
     expect(app.queryByText(/regla|legal|vigor/)).toBeNull();
   });
+});
+
+it("says that the ground's map is downloaded", async () => {
+  const app = await renderHunt();
+  const payload = [{id: 'area-1', groundId: ground.id, state: 'ready'}];
+
+  await app.run(() =>
+    app.store.dispatch({type: 'tileAreas/setAreas', payload}),
+  );
+
+  expect(app.getByText('Mapa descargado')).toBeOnTheScreen();
 });
 
 it('does not warn about a past hunt', async () => {

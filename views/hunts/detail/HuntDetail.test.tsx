@@ -1,3 +1,4 @@
+import {fireEvent} from '@testing-library/react-native';
 import {selectHunts} from '../../../store/hunts';
 import {deleteRecord} from '../../../store/records';
 import {
@@ -45,6 +46,22 @@ describe('the stand', () => {
     await app.press('Guardar «Traviesa 3»');
 
     expect(app.getByText('Traviesa 3')).toBeOnTheScreen();
+  });
+
+  it('can be pinned on the map', async () => {
+    const app = await renderDetail({groundId: ground.id}, [ground]);
+    await app.press(/Mi puesto/);
+    await app.press('Marcar en el mapa');
+    const map = await app.findByTestId('map-view');
+    const camera = {center: {lat: 39.405, lng: -4.305}, zoom: 16};
+    await app.run(() => fireEvent(map, 'cameraChange', camera));
+
+    await app.press('Usar este punto');
+
+    expect(getStoredHunt(app)).toMatchObject({
+      standLat: 39.405,
+      standLng: -4.305,
+    });
   });
 
   it('can be removed, with its pin', async () => {

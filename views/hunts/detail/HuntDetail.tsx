@@ -149,12 +149,12 @@ export function HuntDetail({huntId}: {huntId: string}): ReactElement {
         {hunt && (
           <>
             <Content hunt={hunt} />
-            <View style={styles.spacer} />
             <Button
               variant="destructive"
               icon="delete"
               label={formatMessage(messages.deleteHunt)}
               onPress={() => deletion.run(hunt)}
+              style={styles.deleteButton}
             />
           </>
         )}
@@ -168,5 +168,5 @@ export function HuntDetail({huntId}: {huntId: string}): ReactElement {
 
 const styles = StyleSheet.create({
   species: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  spacer: {flexGrow: 1},
+  deleteButton: {marginTop: 12},
 });

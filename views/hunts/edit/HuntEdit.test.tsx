@@ -78,6 +78,16 @@ it('clears the stand when the ground changes', async () => {
   });
 });
 
+it('selects the ground that is created from the form', async () => {
+  const app = await renderForm(buildHunt());
+  await app.selectOption('Coto', /Crear un coto/);
+  await app.fillField(/^Nombre/, 'Coto Nuevo');
+
+  await app.press('Guardar');
+
+  expect(await app.findByLabelText('Coto: Coto Nuevo')).toBeOnTheScreen();
+});
+
 it('removes the pin of the meeting point', async () => {
   const app = await renderForm(buildHunt({meetingLat: 39, meetingLng: -4}));
   await app.selectOption('Punto de encuentro en el mapa', /Quitar del mapa/);

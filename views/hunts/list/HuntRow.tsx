@@ -55,7 +55,7 @@ export const HuntRow = memo(function HuntRowContent({
 const styles = StyleSheet.create({
   // The badges are buttons, so they sit beside the row's button, not inside it.
   badges: {
-    marginTop: -14,
+    marginTop: -10,
     marginLeft: DATE_TILE_WIDTH + 12,
     paddingHorizontal: 14,
     paddingBottom: 8,

@@ -107,7 +107,7 @@ export function SpeciesSheet({
                   <Chip
                     key={name}
                     label={name}
-                    icon={isSelected ? 'check' : undefined}
+                    icon={isSelected ? 'check' : 'plus'}
                     isFilled={isSelected}
                     role={isMultiple ? 'checkbox' : 'button'}
                     aria-checked={isMultiple ? isSelected : undefined}
