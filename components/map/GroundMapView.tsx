@@ -119,9 +119,12 @@ export function GroundMapView({
     () => getBoundaryPolygons(boundary),
     [boundary],
   );
+  const priorityIndex =
+    selectedStandIndex ??
+    stands.findIndex(stand => isSameLatLng(stand, ownStand));
   const {indexes, hiddenCount} = useMemo(
-    () => getVisibleStands(stands, current, size, selectedStandIndex),
-    [stands, current, size, selectedStandIndex],
+    () => getVisibleStands(stands, current, size, priorityIndex),
+    [stands, current, size, priorityIndex],
   );
 
   const standMarkers = indexes
@@ -142,7 +145,7 @@ export function GroundMapView({
     position && getPointMarker('position', position),
   ].filter(marker => !!marker);
   const note = joinDetails([
-    isInteractive && hiddenCount > 0 && formatMessage(messages.hiddenStands),
+    onStandPress && hiddenCount > 0 && formatMessage(messages.hiddenStands),
     storedTiles && tileAttribution,
   ]);
 
@@ -170,7 +173,12 @@ export function GroundMapView({
           onCameraChange={handleCameraChange}
         />
       )}
-      <View style={[styles.notes, {bottom: padding.bottom + 4}]}>
+      <View
+        style={[
+          styles.notes,
+          isInteractive && styles.besideButtons,
+          {bottom: padding.bottom + 4},
+        ]}>
         {note !== '' && (
           <AppText
             variant="caption"
@@ -196,15 +204,18 @@ const styles = StyleSheet.create({
   notes: {
     position: 'absolute',
     left: 76,
-    right: 16,
+    right: 4,
     alignItems: 'flex-end',
     pointerEvents: 'none',
   },
+  besideButtons: {right: 72, alignItems: 'center'},
   note: {
     paddingHorizontal: 6,
     borderRadius: 6,
     overflow: 'hidden',
     fontSize: 11,
+    lineHeight: 15,
+    textAlign: 'center',
     backgroundColor: mapColors.labelBackground,
   },
 });

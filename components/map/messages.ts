@@ -7,11 +7,12 @@ export const messages = createMessages('mapView', {
   ownStand: 'Tu puesto',
   ownNamedStand: 'Tu puesto: {name}',
   ownNumberedStand: 'Tu puesto: el {number}',
+  showPosition: 'Ver mi posición',
   position: 'Tu posición',
   permissionDeniedTitle: 'Sin permiso de ubicación',
   permissionDeniedMessage: 'Dáselo a Morral en los ajustes del móvil.',
   locationOffTitle: 'Ubicación apagada',
   locationOffMessage: 'Enciéndela en los ajustes del móvil.',
   searchingTitle: 'Buscando señal GPS…',
-  searchingMessage: 'Sal a cielo abierto. Sin cobertura tarda un poco más.',
+  searchingMessage: 'A cielo abierto llega antes.',
 });

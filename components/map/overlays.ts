@@ -1,6 +1,7 @@
 import type {Position as GeoJsonPosition} from 'geojson';
 import type {Boundary, LatLng} from '../../domain/geo/coordinates';
 import type {OwnStand} from '../../domain/geo/mapPoints';
+import {getParts} from '../../domain/geo/polygon';
 import type {Stand} from '../../domain/grounds/ground';
 import {intl} from '../../i18n/intl';
 import type {MapMarker, MapPolygon} from '../../services/map';
@@ -17,12 +18,7 @@ function toRing(positions: GeoJsonPosition[]): LatLng[] {
 }
 
 export function getBoundaryPolygons(boundary: Boundary | null): MapPolygon[] {
-  if (!boundary) {
-    return [];
-  }
-  const parts =
-    boundary.type === 'Polygon' ? [boundary.coordinates] : boundary.coordinates;
-  return parts.map(([outerRing, ...holes], index) => ({
+  return getParts(boundary).map(([outerRing, ...holes], index) => ({
     id: `boundary-${index}`,
     outerRing: toRing(outerRing),
     holes: holes.map(toRing),

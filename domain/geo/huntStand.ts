@@ -1,24 +1,16 @@
 import type {Ground, Stand} from '../grounds/ground';
 import type {Hunt} from '../hunts/hunt';
+import {normalizeName} from '../normalizeName';
 import type {LatLng} from './coordinates';
 
 const STAND_PREFIX_PATTERN = /^(el\s+)?(puesto\b\s*)?(n\.?[º°]\s*|#)?/i;
 
-/** "14" for "Puesto 14", "el 14" or "nº 14". Other names are only trimmed. */
+/** "14" for "Puesto 14", "el 14" or "nº 14". Null for any other name. */
 export function getStandNumber(name: string): string | null {
   const remainder = name.trim().replace(STAND_PREFIX_PATTERN, '');
   return /^\d+[a-z]?$/i.test(remainder)
     ? remainder.replace(/^0+(?=\d)/, '').toUpperCase()
     : null;
-}
-
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase();
 }
 
 /** Ignores case and accents. Failing that, "14" matches "Puesto 14". */
@@ -40,7 +32,11 @@ function toLatLng(lat: number | null, lng: number | null): LatLng | null {
 
 /** The hunt's own pin, or else the ground's stand that `standLabel` names. */
 export function getHuntStandPosition(
-  {standLat, standLng, standLabel}: Hunt,
+  {
+    standLat,
+    standLng,
+    standLabel,
+  }: Pick<Hunt, 'standLabel' | 'standLat' | 'standLng'>,
   ground: Ground | null | undefined,
 ): LatLng | null {
   const pin = toLatLng(standLat, standLng);
@@ -51,6 +47,8 @@ export function getHuntStandPosition(
   return stand ? {lat: stand.lat, lng: stand.lng} : null;
 }
 
-export function getMeetingPosition(hunt: Hunt): LatLng | null {
+export function getMeetingPosition(
+  hunt: Pick<Hunt, 'meetingLat' | 'meetingLng'>,
+): LatLng | null {
   return toLatLng(hunt.meetingLat, hunt.meetingLng);
 }

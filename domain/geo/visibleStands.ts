@@ -9,8 +9,8 @@ import {
 } from './viewport';
 
 // A phone rasterises each marker from a native view.
-const MAX_MARKER_COUNT = 120;
-const MIN_MARKER_SPACING = 26;
+const MAX_MARKER_COUNT = 80;
+const MIN_MARKER_SPACING = 28;
 const SPACING_GROWTH = 1.25;
 
 // Markers just outside the screen are ready when a pan reveals them.
@@ -45,7 +45,7 @@ function pickSpaced(
   return picked;
 }
 
-/** Chooses the stands to draw: those in view, thinned so that none overlap. */
+/** Chooses the stands to draw: those in view, thinned so that each is legible. */
 export function getVisibleStands(
   stands: readonly LatLng[],
   camera: Camera,

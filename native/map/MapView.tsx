@@ -106,7 +106,10 @@ export function MapView({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       poiClickEnabled={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => {
+        setIsReady(true);
+        reportCamera();
+      }}
       onRegionChangeComplete={reportCamera}
       onPress={reportPress}>
       {storedTiles && (

@@ -1,3 +1,4 @@
+import type {LimitFunction} from 'p-limit';
 import {getUsableBytes} from '../../domain/geo/downloadPlan';
 import type {TileArea} from '../../domain/geo/tileArea';
 import {
@@ -13,13 +14,18 @@ import {fetchTile, type TileRequestContext} from './fetchTile';
 import {TileDownloadError} from './TileDownloadError';
 import {getAreaDirectory, getTilePath} from './tilePaths';
 
-export interface TileProgress {
+// While one worker writes its tile, another uses the request slot.
+const WORKERS_PER_REQUEST = 2;
+
+interface TileProgress {
   percent: number;
   sizeBytes: number;
 }
 
 interface DownloadContext extends TileRequestContext {
   fileSystem: FileSystem;
+  /** Shared by all downloads. A request keeps its slot during its backoff. */
+  limitRequests: LimitFunction;
   urlTemplate: string;
   /** Called each time that the whole percentage changes. */
   onProgress(progress: TileProgress): Promise<void>;
@@ -101,7 +107,7 @@ export async function downloadTiles(
       return;
     }
     const url = buildTileUrl(urlTemplate, tile);
-    const bytes = await fetchTile({...context, signal}, url);
+    const bytes = await limitRequests(fetchTile, {...context, signal}, url);
     addBytes(bytes.length);
     await files.write(path, bytes);
   }
@@ -125,7 +131,7 @@ export async function downloadTiles(
   }
 
   await Promise.all(
-    Array.from({length: limitRequests.concurrency}, () =>
+    Array.from({length: WORKERS_PER_REQUEST * limitRequests.concurrency}, () =>
       runWorker().catch(stopWorkers),
     ),
   );

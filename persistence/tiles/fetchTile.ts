@@ -1,5 +1,4 @@
 import {type AxiosResponse, isAxiosError} from 'axios';
-import type {LimitFunction} from 'p-limit';
 import {detectImageFormat} from '../../domain/geo/imageFormat';
 import type {Services} from '../../services/services';
 import {TileDownloadError} from './TileDownloadError';
@@ -11,8 +10,6 @@ const MAX_RETRY_DELAY_MS = 60_000;
 
 export interface TileRequestContext
   extends Pick<Services, 'httpClient' | 'network'> {
-  /** Shared by all downloads. */
-  limitRequests: LimitFunction;
   signal: AbortSignal;
 }
 
@@ -37,18 +34,16 @@ function getRetryDelayMs(attempt: number, response?: AxiosResponse): number {
 
 /** Resolves undefined when no response arrives. */
 async function requestTile(
-  {httpClient, limitRequests, signal}: TileRequestContext,
+  {httpClient, signal}: TileRequestContext,
   url: string,
 ): Promise<AxiosResponse<ArrayBuffer> | undefined> {
   try {
-    return await limitRequests(() =>
-      httpClient.get<ArrayBuffer>(url, {
-        responseType: 'arraybuffer',
-        timeout: REQUEST_TIMEOUT_MS,
-        validateStatus: null,
-        signal,
-      }),
-    );
+    return await httpClient.get<ArrayBuffer>(url, {
+      responseType: 'arraybuffer',
+      timeout: REQUEST_TIMEOUT_MS,
+      validateStatus: null,
+      signal,
+    });
   } catch (error) {
     if (isAxiosError(error) && !signal.aborted) {
       return undefined;

@@ -21,6 +21,20 @@ function press(app: PreviewApp, name: string | RegExp) {
   return app.screen.getByRole('button', {name, exact: true}).click();
 }
 
+async function openDownload(app: PreviewApp) {
+  await press(app, 'Descargar el mapa');
+  await expect(app.screen.getByText(/libres en el móvil/)).toBeVisible();
+  await waitForTiles(app);
+}
+
+async function openAreas(app: PreviewApp) {
+  await app.selectTab('Ajustes');
+  await press(app, /Mapas/);
+  await expect(
+    app.screen.getByRole('heading', {name: 'Mapas descargados'}),
+  ).toBeVisible();
+}
+
 /** A tile that is still loading leaves the DOM quiet. */
 async function waitForTiles(app: PreviewApp) {
   await expect(
@@ -67,8 +81,7 @@ test('map download', async ({openApp, captureScreen}) => {
     position: SAMPLE_POSITIONS.inside,
   });
   await app.selectTab('Mapa');
-  await press(app, 'Descargar el mapa');
-  await waitForTiles(app);
+  await openDownload(app);
   await captureScreen('map-download-estimate');
 
   await app.page.route('**/tiles/17/**', () => {});
@@ -80,8 +93,7 @@ test('map download', async ({openApp, captureScreen}) => {
 
   await app.page.unrouteAll({behavior: 'ignoreErrors'});
   await app.restart();
-  await app.selectTab('Ajustes');
-  await press(app, /Mapas/);
+  await openAreas(app);
   await captureScreen('map-areas-failed');
   await press(app, 'Reintentar');
   await expect(
@@ -97,7 +109,7 @@ test('map download', async ({openApp, captureScreen}) => {
   await press(app, 'Ver mi posición');
   await waitForTiles(app);
   await captureScreen('map-offline-close');
-  await press(app, 'Descargar el mapa');
+  await openDownload(app);
   await captureScreen('map-download-offline');
 });
 
@@ -111,8 +123,7 @@ test('2,000 stands and a long name', async ({openApp, captureScreen}) => {
   await app.screen.getByRole('radio', {name: LONG_NAME}).click();
   await waitForTiles(app);
   await captureScreen('map-long-name');
-  await app.selectTab('Ajustes');
-  await press(app, /Mapas/);
+  await openAreas(app);
   await captureScreen('map-areas-missing');
 });
 
@@ -123,16 +134,34 @@ test('an area above the limit', async ({openApp, captureScreen}) => {
   ];
   const app = await openApp({sampleData: [{...SAMPLE_GROUND, stands}]});
   await app.selectTab('Mapa');
-  await press(app, 'Descargar el mapa');
-  await waitForTiles(app);
+  await openDownload(app);
   await captureScreen('map-download-too-large');
+});
+
+test('hunt preview and pin picker', async ({openApp, captureScreen}) => {
+  const app = await openApp({
+    sampleData: true,
+    position: SAMPLE_POSITIONS.inside,
+  });
+  await app.selectTab('Cacerías');
+  await press(app, /Montería El Robledo/);
+  await waitForTiles(app);
+  await app.screen.getByTestId('map-view').scrollIntoViewIfNeeded();
+  await captureScreen('map-hunt-preview');
+  await press(app, 'Editar');
+  await press(app, /Marcado en el mapa/);
+  await press(app, 'Cambiar el punto');
+  await waitForTiles(app);
+  await captureScreen('map-pin-picker');
+  await app.updateSettings({isAirplaneMode: true, isLocationEnabled: false});
+  await captureScreen('map-pin-picker-offline');
 });
 
 test('no ground', async ({openApp, captureScreen}) => {
   const app = await openApp();
   await app.selectTab('Mapa');
+  await expect(app.screen.getByText('Aún no tienes ningún coto')).toBeVisible();
   await captureScreen('map-empty');
-  await app.selectTab('Ajustes');
-  await press(app, /Mapas/);
+  await openAreas(app);
   await captureScreen('map-areas-empty');
 });

@@ -24,7 +24,7 @@ import {MapPanel} from './MapPanel';
 import {downloadMessages as messages} from './messages';
 import {UnfinishedArea} from './UnfinishedArea';
 
-const HINT_PADDING = {top: 48, bottom: 0};
+const HINT_PADDING = {top: 60, bottom: 0};
 
 interface Props {
   ground: Ground;

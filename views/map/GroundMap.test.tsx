@@ -1,7 +1,8 @@
 import {createFakeServices} from '../../dev/fakes/createFakeServices';
-import {deleteRecord, saveRecord} from '../../store/records';
+import {deleteRecord} from '../../store/records';
 import {buildGround, buildHunt} from '../../test/support/builders';
 import {renderApp} from '../../test/support/renderApp';
+import {huntDetailScreen} from '../hunts/screens';
 
 const POSITION = {lat: 39.41, lng: -4.31, accuracyMeters: 6};
 const GROUND = buildGround({
@@ -51,10 +52,8 @@ describe('the ground', () => {
     await app.press(/Coto Zarzal/);
     await app.press('Añadir un coto');
 
-    await app.run(() =>
-      app.store.dispatch(saveRecord(buildGround({name: 'Coto Nuevo'}))),
-    );
-    await app.pressBack();
+    await app.fillField('Nombre', 'Coto Nuevo');
+    await app.press('Guardar');
 
     expect(app.getByText('Coto Nuevo')).toBeOnTheScreen();
   });
@@ -73,6 +72,23 @@ describe('the ground', () => {
     await app.run(() => app.services.network.setAirplaneMode(true));
 
     expect(app.getByText(/^Mapa sin descargar/)).toBeOnTheScreen();
+  });
+});
+
+describe('from a hunt', () => {
+  it('guides to the stand of a past hunt without a ground', async () => {
+    const hunt = buildHunt({
+      startsAt: 0,
+      standLabel: '3',
+      standLat: 39.42,
+      standLng: -4.31,
+    });
+    const app = await openMap({records: [GROUND, HUNT, hunt]});
+    await app.openScreen(huntDetailScreen, {huntId: hunt.id});
+
+    await app.press('Ver el puesto en el mapa');
+
+    expect(app.getByText('1,1 km al norte')).toBeOnTheScreen();
   });
 });
 

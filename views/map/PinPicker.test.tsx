@@ -2,14 +2,17 @@ import {fireEvent} from '@testing-library/react-native';
 import {renderApp} from '../../test/support/renderApp';
 import {pinPickerScreen} from './screens';
 
-async function openPicker(position = null) {
+async function openPicker(
+  position = null,
+  initialPosition = {lat: 40, lng: -4},
+) {
   const app = await renderApp();
   const onPick = jest.fn();
   app.services.location.setPosition(position);
   await app.openScreen(pinPickerScreen, {
     title: 'Tu puesto',
     groundId: null,
-    initialPosition: {lat: 40, lng: -4},
+    initialPosition,
     onPick,
   });
   return {app, onPick};
@@ -37,6 +40,18 @@ it('picks the GPS position with "Marcar aquí"', async () => {
   await app.press('Marcar aquí');
 
   expect(onPick.mock.calls).toEqual([[{lat: 39.41, lng: -4.31}]]);
+});
+
+it('centres on the first fix when it has no position or ground', async () => {
+  const {app} = await openPicker(
+    {lat: 39.41, lng: -4.31, accuracyMeters: 6},
+    null,
+  );
+
+  expect(app.getByTestId('map-view').props.camera).toMatchObject({
+    center: {lat: 39.41, lng: -4.31},
+    zoom: 15,
+  });
 });
 
 it('disables "Marcar aquí" before the first fix', async () => {

@@ -1,4 +1,4 @@
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
@@ -6,7 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
 import {GroundMapView} from '../../components/map/GroundMapView';
-import {MapButton} from '../../components/map/MapButton';
+import {PositionButton} from '../../components/map/PositionButton';
 import {useIsConnected} from '../../components/map/useIsConnected';
 import type {MapController} from '../../components/map/useMapCamera';
 import {usePosition} from '../../components/map/usePosition';
@@ -15,7 +15,7 @@ import type {LatLng} from '../../domain/geo/coordinates';
 import {getPointBounds} from '../../domain/geo/mapPoints';
 import type {Ground} from '../../domain/grounds/ground';
 import {useNavigation} from '../../helpers/navigation';
-import {lightTheme, SCREEN_MARGIN} from '../../helpers/theme';
+import {lightTheme} from '../../helpers/theme';
 import {selectGround} from '../../store/grounds';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsGroundDownloaded} from '../../store/tileAreas';
@@ -25,6 +25,8 @@ import {MapPanel} from './MapPanel';
 import {messages} from './messages';
 import {PositionNotice} from './PositionNotice';
 
+// A closer view than this means that the user has already aimed the map.
+const MIN_USER_ZOOM = 7;
 const PIN_WIDTH = 40;
 const PIN_HEIGHT = 52;
 
@@ -78,6 +80,19 @@ export function PinPicker({
   );
   const hasTerrain = useIsConnected() || isDownloaded;
 
+  const ground = draft ? {...draft, id: groundId ?? undefined} : storedGround;
+
+  // With nothing else to show, the first fix replaces the view of all Spain.
+  const awaitsFixRef = useRef(
+    !initialPosition && !ground?.boundary && !ground?.stands.length,
+  );
+  useEffect(() => {
+    if (position && awaitsFixRef.current) {
+      awaitsFixRef.current = false;
+      mapRef.current?.centerOn(position);
+    }
+  }, [position]);
+
   async function pickPosition({lat, lng}: LatLng): Promise<void> {
     if (!hasPickedRef.current) {
       hasPickedRef.current = true;
@@ -119,11 +134,14 @@ export function PinPicker({
       isScrollable={false}>
       <GroundMapView
         ref={mapRef}
-        ground={draft ? {...draft, id: groundId ?? undefined} : storedGround}
+        ground={ground}
         initialBounds={initialPosition && getPointBounds(initialPosition)}
         position={position}
         onPress={point => mapRef.current?.centerOn(point)}
-        onViewportChange={viewport => setCenter(viewport.center)}>
+        onViewportChange={viewport => {
+          awaitsFixRef.current &&= viewport.zoom < MIN_USER_ZOOM;
+          setCenter(viewport.center);
+        }}>
         <MapHint
           text={formatMessage(
             hasTerrain ? messages.pinHint : messages.pinOfflineHint,
@@ -131,13 +149,7 @@ export function PinPicker({
         />
         <CenterPin />
         {position && (
-          <View style={styles.positionButton}>
-            <MapButton
-              icon="aim"
-              label={formatMessage(messages.showPosition)}
-              onPress={() => mapRef.current?.centerOn(position)}
-            />
-          </View>
+          <PositionButton onPress={() => mapRef.current?.centerOn(position)} />
         )}
       </GroundMapView>
     </Screen>
@@ -153,5 +165,4 @@ const styles = StyleSheet.create({
     marginLeft: -PIN_WIDTH / 2,
     pointerEvents: 'none',
   },
-  positionButton: {position: 'absolute', right: SCREEN_MARGIN, bottom: 48},
 });

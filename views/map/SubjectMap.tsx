@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GroundMapView} from '../../components/map/GroundMapView';
 import {MapButton} from '../../components/map/MapButton';
 import {mapColors} from '../../components/map/mapColors';
+import {messages as mapViewMessages} from '../../components/map/messages';
 import type {MapController} from '../../components/map/useMapCamera';
 import {usePosition} from '../../components/map/usePosition';
 import {
@@ -16,6 +17,7 @@ import {
 import type {MapSubject} from '../../domain/geo/mapSubject';
 import {useNavigation, useStatusBarStyle} from '../../helpers/navigation';
 import {SCREEN_MARGIN} from '../../helpers/theme';
+import {useIsCompact} from '../../helpers/useIsCompact';
 import {groundEditScreen} from '../grounds/screens';
 import {GroundCard} from './GroundCard';
 import {GuidanceCard} from './GuidanceCard';
@@ -25,8 +27,8 @@ import {getTargets, type Target, type TargetId} from './targets';
 
 const CARD_MARGIN = 12;
 const GROUND_CARD_HEIGHT = 60;
+const COMPACT_GROUND_CARD_HEIGHT = 80;
 const ESTIMATED_GUIDANCE_HEIGHT = 88;
-const ATTRIBUTION_HEIGHT = 28;
 
 interface Props {
   subject: MapSubject;
@@ -39,6 +41,9 @@ export function SubjectMap({subject, onChooseGround}: Props): ReactElement {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const groundCardHeight = useIsCompact()
+    ? COMPACT_GROUND_CARD_HEIGHT
+    : GROUND_CARD_HEIGHT;
   const mapRef = useRef<MapController>(null);
   const positionState = usePosition();
   const {position} = positionState;
@@ -89,7 +94,7 @@ export function SubjectMap({subject, onChooseGround}: Props): ReactElement {
         requestedTarget ? getPointBounds(requestedTarget) : overviewBounds
       }
       padding={{
-        top: insets.top + CARD_MARGIN + GROUND_CARD_HEIGHT,
+        top: insets.top + CARD_MARGIN + groundCardHeight,
         bottom: CARD_MARGIN + guidanceHeight,
       }}
       {...points}
@@ -114,10 +119,7 @@ export function SubjectMap({subject, onChooseGround}: Props): ReactElement {
         <GroundCard subject={subject} onPress={onChooseGround} />
       </View>
       <View
-        style={[
-          styles.buttons,
-          {bottom: CARD_MARGIN + guidanceHeight + ATTRIBUTION_HEIGHT},
-        ]}>
+        style={[styles.buttons, {bottom: 2 * CARD_MARGIN + guidanceHeight}]}>
         {ground && (
           <MapButton
             icon="cloud-download"
@@ -137,7 +139,7 @@ export function SubjectMap({subject, onChooseGround}: Props): ReactElement {
         {position && (
           <MapButton
             icon="aim"
-            label={formatMessage(messages.showPosition)}
+            label={formatMessage(mapViewMessages.showPosition)}
             onPress={() =>
               mapRef.current?.fitBounds(
                 includeNearbyPoint(getPointBounds(position), target ?? null),

@@ -4,7 +4,8 @@ import type {Ground} from '../../domain/grounds/ground';
 import {intl} from '../../i18n/intl';
 import {joinDetails} from '../../i18n/text';
 import {selectGrounds} from '../../store/grounds';
-import {messages} from './messages';
+import {formatHectares} from '../grounds/groundText';
+import {messages} from '../grounds/messages';
 
 export const nameCollator = new Intl.Collator('es', {numeric: true});
 
@@ -19,10 +20,7 @@ export const selectGroundsByName = createSelector(
 /** "1240 ha · 22 puestos" */
 export function formatGroundSummary({boundary, stands}: Ground): string {
   return joinDetails([
-    boundary &&
-      intl.formatMessage(messages.hectares, {
-        hectares: Math.round(getHectares(boundary)),
-      }),
+    boundary && formatHectares(getHectares(boundary)),
     intl.formatMessage(messages.standCount, {count: stands.length}),
   ]);
 }

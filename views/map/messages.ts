@@ -10,20 +10,15 @@ export const messages = createMessages('map', {
   groundsTitle: 'Tus cotos',
   changeGround: 'Abre tus cotos',
   huntWithoutGround: 'Cacería sin coto',
-  hectares: '{hectares, number} ha',
-  standCount:
-    '{count, plural, =0 {Sin puestos} one {# puesto} other {# puestos}}',
   offlineNotice:
     'Mapa sin descargar: sin cobertura no se ve el terreno, pero el GPS te guía igual.',
   download: 'Descargar el mapa',
   showAll: 'Ver todo',
-  showPosition: 'Ver mi posición',
 
   chooseTarget: 'Elige un puesto',
   changeTarget: 'Abre la lista de puestos',
   addStands: 'Añade los puestos',
   targetsTitle: '¿Adónde vas?',
-  meetingPoint: 'Punto de encuentro',
   arrived: 'Has llegado',
   meters: '{meters, number} m',
   kilometers: '{kilometers, number} km',

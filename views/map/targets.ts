@@ -1,3 +1,4 @@
+import {messages} from '../../components/map/messages';
 import {
   formatOwnStandName,
   formatStandName,
@@ -8,7 +9,6 @@ import type {HuntTarget} from '../../domain/geo/mapSubject';
 import type {Stand} from '../../domain/grounds/ground';
 import {intl} from '../../i18n/intl';
 import {nameCollator} from './groundSummary';
-import {messages} from './messages';
 
 /** A point of the hunt, or the index of one of the ground's stands. */
 export type TargetId = HuntTarget | number;

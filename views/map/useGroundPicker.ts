@@ -1,9 +1,8 @@
-import {useCallback, useEffect, useRef} from 'react';
 import {useIntl} from 'react-intl';
 import {menuSheet} from '../../components/screens';
 import type {MenuItem} from '../../components/sheets/MenuSheet';
 import type {Ground} from '../../domain/grounds/ground';
-import {useIsScreenVisible, useNavigation} from '../../helpers/navigation';
+import {useNavigation} from '../../helpers/navigation';
 import {joinDetails} from '../../i18n/text';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {setMapFocus} from '../../store/mapFocus';
@@ -23,31 +22,16 @@ export function useGroundPicker(current: Ground | null): GroundPicker {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const isVisible = useIsScreenVisible();
   const date = useAppSelector(selectToday);
   const grounds = useAppSelector(selectGroundsByName);
   const areas = useAppSelector(selectTileAreas);
-  const idsBeforeFormRef = useRef<Set<string> | null>(null);
 
-  const showGround = useCallback(
-    ({id}: Ground) => dispatch(setMapFocus({date, groundId: id})),
-    [dispatch, date],
-  );
+  function showGround(groundId: string): void {
+    dispatch(setMapFocus({date, groundId}));
+  }
 
-  useEffect(() => {
-    const previousIds = idsBeforeFormRef.current;
-    const added = previousIds && grounds.find(({id}) => !previousIds.has(id));
-    if (added) {
-      showGround(added);
-    }
-    if (added || isVisible) {
-      idsBeforeFormRef.current = null;
-    }
-  }, [grounds, isVisible, showGround]);
-
-  async function addGround(): Promise<void> {
-    await navigation.open(groundEditScreen);
-    idsBeforeFormRef.current = new Set(grounds.map(({id}) => id));
+  function addGround(): void {
+    navigation.open(groundEditScreen, {onSaved: showGround});
   }
 
   function getGroundItem(ground: Ground): MenuItem {
@@ -61,7 +45,7 @@ export function useGroundPicker(current: Ground | null): GroundPicker {
         formatMessage(downloadMessages[isReady ? 'ready' : 'missing']),
       ]),
       isSelected: ground.id === current?.id,
-      onPress: () => showGround(ground),
+      onPress: () => showGround(ground.id),
     };
   }
 
