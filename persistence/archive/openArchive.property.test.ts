@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import {
-  buildDrafts,
   editManifest,
-  exportZip,
+  exportSample,
   importZip,
   openPhone,
   readContent,
@@ -13,13 +12,10 @@ import {ArchiveError} from './ArchiveError';
 
 const OPTIONS = {seed: 20270110, numRuns: 400};
 
-let exportedZip: Uint8Array;
-let exportedContent: unknown;
+let sample: Awaited<ReturnType<typeof exportSample>>;
 
 beforeAll(async () => {
-  const source = await openPhone(buildDrafts());
-  exportedZip = await exportZip(source);
-  exportedContent = await readContent(source);
+  sample = await exportSample();
 });
 
 /** Resolves the imported content, or null after an ArchiveError without a write. */
@@ -58,8 +54,8 @@ describe('the archive parser', () => {
 
   it('refuses every truncation', () =>
     fc.assert(
-      fc.asyncProperty(fc.nat(exportedZip.length - 1), async length => {
-        expect(await importOrRefuse(exportedZip.slice(0, length))).toBeNull();
+      fc.asyncProperty(fc.nat(sample.zip.length - 1), async length => {
+        expect(await importOrRefuse(sample.zip.slice(0, length))).toBeNull();
       }),
       OPTIONS,
     ));
@@ -70,7 +66,7 @@ describe('the archive parser', () => {
   ])(
     'refuses or imports intact a %s ZIP with changed bytes',
     (_name, prepare) => {
-      const original = prepare(exportedZip);
+      const original = prepare(sample.zip);
       const change = fc.tuple(fc.nat(original.length - 1), fc.nat(255));
       return fc.assert(
         fc.asyncProperty(
@@ -84,7 +80,7 @@ describe('the archive parser', () => {
 
             const content = await importOrRefuse(zip);
 
-            expect([null, exportedContent]).toContainEqual(content);
+            expect([null, sample.content]).toContainEqual(content);
           },
         ),
         OPTIONS,
@@ -93,10 +89,10 @@ describe('the archive parser', () => {
   );
 
   it('refuses any replaced manifest value, or imports every record', () => {
-    const paths = fc.constantFrom(...listPaths(readManifest(exportedZip)));
+    const paths = fc.constantFrom(...listPaths(readManifest(sample.zip)));
     return fc.assert(
       fc.asyncProperty(paths, fc.jsonValue(), async (path, value) => {
-        const zip = editManifest(exportedZip, manifest => {
+        const zip = editManifest(sample.zip, manifest => {
           const parent = path
             .slice(0, -1)
             .reduce((node, key) => node[key], manifest);

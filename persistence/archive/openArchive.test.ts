@@ -1,8 +1,7 @@
 import {strFromU8, strToU8, type Unzipped, zipSync} from 'fflate';
 import {
-  buildDrafts,
   editManifest,
-  exportZip,
+  exportSample,
   importZip,
   openPhone,
   readContent,
@@ -14,13 +13,10 @@ type ManifestEdit = Parameters<typeof editManifest>[1];
 
 const PHOTO_PATH = 'partes/dayReport_1.jpg';
 
-let exportedZip: Uint8Array;
-let exportedContent: unknown;
+let sample: Awaited<ReturnType<typeof exportSample>>;
 
 beforeAll(async () => {
-  const source = await openPhone(buildDrafts());
-  exportedZip = await exportZip(source);
-  exportedContent = await readContent(source);
+  sample = await exportSample();
 });
 
 function renameFiles(files: Unzipped, rename: (path: string) => string) {
@@ -84,9 +80,9 @@ describe('an export that was zipped again', () => {
   ])('%s gives the same records and photos', async (_name, edit) => {
     const phone = await openPhone();
 
-    await importZip(phone, edit(exportedZip));
+    await importZip(phone, edit(sample.zip));
 
-    expect(await readContent(phone)).toEqual(exportedContent);
+    expect(await readContent(phone)).toEqual(sample.content);
   });
 });
 
@@ -140,7 +136,7 @@ describe('an invalid ZIP', () => {
       editManifestBytes(text => strToU8(text, true)),
     ],
   ])('%s is refused as %s before any write', async (_name, code, edit) => {
-    const outcome = await importInvalidZip(edit(exportedZip));
+    const outcome = await importInvalidZip(edit(sample.zip));
 
     expect(outcome).toEqual({code, writeCount: 0});
   });
@@ -152,7 +148,7 @@ describe('an invalid ZIP', () => {
     temporaryFiles.readRange = (path, offset, length) =>
       readRange(length > 2 ? 'purged' : path, offset, length);
 
-    await expect(importZip(phone, exportedZip)).rejects.toMatchObject({
+    await expect(importZip(phone, sample.zip)).rejects.toMatchObject({
       code: 'fileNotFound',
     });
   });
@@ -165,7 +161,7 @@ describe('an invalid manifest', () => {
     ['invalidManifest', {formatVersion: '1'}],
     ['invalidManifest', {photoFiles: null}],
   ])('is refused as %s with %j', async (code, changes) => {
-    const zip = editManifest(exportedZip, manifest =>
+    const zip = editManifest(sample.zip, manifest =>
       Object.assign(manifest, changes),
     );
 
@@ -196,7 +192,7 @@ describe('an invalid manifest', () => {
       {boundary: {type: 'Point', coordinates: [0, 0]}},
     ],
   ])('is refused for %s', async (_name, recordIndex, changes) => {
-    const zip = editManifest(exportedZip, ({records}) =>
+    const zip = editManifest(sample.zip, ({records}) =>
       Object.assign(records[recordIndex], changes),
     );
 
@@ -217,7 +213,7 @@ describe('an invalid manifest', () => {
     ['a photo above 10 MB', ({photoFiles}) => (photoFiles[0].sizeBytes = 2e7)],
     ['a short hash', ({photoFiles}) => (photoFiles[0].sha256 = 'abc')],
   ])('is refused for %s', async (_name, edit) => {
-    const zip = editManifest(exportedZip, edit);
+    const zip = editManifest(sample.zip, edit);
 
     expect(await importInvalidZip(zip)).toEqual({
       code: 'invalidManifest',

@@ -46,7 +46,7 @@ export interface ExportPlan {
 }
 
 /** Returns the text that the files of `record` are named after. */
-export type RecordNamer = (record: AppRecord) => string;
+type RecordNamer = (record: AppRecord) => string;
 
 function estimateSizes(
   {

@@ -79,6 +79,12 @@ export async function exportZip(phone: Phone) {
   return phone.fileSystem.temporaryFiles.read(path);
 }
 
+/** The ZIP of `buildDrafts`, and the content that importing it must give. */
+export async function exportSample() {
+  const source = await openPhone(buildDrafts());
+  return {zip: await exportZip(source), content: await readContent(source)};
+}
+
 export function importZip(
   phone: Phone,
   zip: Uint8Array,
