@@ -1,7 +1,9 @@
 import {readCorpus, type CorpusDocument} from '../../test/fixtures/ocr/corpus';
 import {parseDocumentFields} from './parseDocumentFields';
 
-const documents = ['forms', 'layouts', 'regions'].flatMap(readCorpus);
+const documents = ['forms', 'layouts', 'regions', 'subjects'].flatMap(
+  readCorpus,
+);
 
 const normalizeValue = (value: string | null) =>
   (value ?? '')

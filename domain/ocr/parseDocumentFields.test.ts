@@ -65,6 +65,33 @@ describe('holderName', () => {
     ).toBe('María de la Cruz Ejemplo-Ruiz');
   });
 
+  it('accepts a surname that is also a common noun', () => {
+    expect(parseTexts('Titular: Antonio Ejemplo Coto').holderName).toBe(
+      'Antonio Ejemplo Coto',
+    );
+  });
+
+  it('joins a surname that wraps at its hyphen', () => {
+    expect(parseTexts('Titular: Antonio Ejemplo-', 'Ruiz').holderName).toBe(
+      'Antonio Ejemplo-Ruiz',
+    );
+  });
+
+  it('reads a name that wraps within its table cell', () => {
+    const lines = buildTable([
+      ['Titular', 'Antonio Ejemplo'],
+      ['', 'Ruiz'],
+    ]);
+
+    expect(parseDocumentFields(lines).holderName).toBe('Antonio Ejemplo Ruiz');
+  });
+
+  it('finds no holder when the surnames are unreadable', () => {
+    expect(
+      parseTexts('Apellidos: 7#', 'Nombre: Francisco Javier').holderName,
+    ).toBeNull();
+  });
+
   it('does not mistake a name for a misread label', () => {
     const lines = buildTable([
       ['APELLIDOS', 'NOMBRE'],
@@ -76,7 +103,9 @@ describe('holderName', () => {
 
   it.each([
     'Titular: Sociedad de Cazadores El Ejemplo',
+    'Titular: Coto El Ejemplo',
     'El Presidente, D. Luis Prueba Gil',
+    'D. Luis Prueba Gil, en representación de la compañía',
   ])('finds no holder in "%s"', text => {
     expect(parseTexts(text).holderName).toBeNull();
   });
@@ -97,6 +126,10 @@ describe('number', () => {
     'Núm.',
   ])('reads the number after %s', mark => {
     expect(parseTexts(`${mark} CM-26-048173`).number).toBe('CM-26-048173');
+  });
+
+  it('keeps a prefix that abbreviates a label', () => {
+    expect(parseTexts('Nº LIC-004417').number).toBe('LIC-004417');
   });
 
   it("prefers the type's own label to other numbers", () => {

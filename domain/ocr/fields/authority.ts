@@ -5,12 +5,16 @@ import {createPhraseFinder} from '../page/phrases';
 import {findOccurrences, getValueTexts} from '../page/values';
 import {countWords, foldText, type Span} from '../page/words';
 import {AUTHORITY_TERMS} from '../vocabulary/authorities';
+import {REGION_TERMS} from '../vocabulary/regions';
 import {formatProperName} from './capitalization';
 import {findTitles} from './documentType';
 
 type AuthorityKind = keyof typeof AUTHORITY_TERMS;
 
 export const findAuthorityTerms = createPhraseFinder(AUTHORITY_TERMS, {
+  isExact: true,
+});
+export const findRegionTerms = createPhraseFinder(REGION_TERMS, {
   isExact: true,
 });
 
@@ -119,6 +123,15 @@ function findLetterhead([first]: Block[]): string | null {
   return isLetterhead ? cleanName(first.text) : null;
 }
 
+/** A government's logo may print only the name of its region. */
+function findRegionLetterhead(blocks: Block[]): string | null {
+  const letterhead = findLetterhead(blocks) ?? '';
+  const [term] = findRegionTerms(letterhead);
+  return term?.start === 0 && term.end === letterhead.length
+    ? letterhead
+    : null;
+}
+
 export function extractAuthority(
   pages: Page[],
   type: DocumentType | null,
@@ -135,6 +148,7 @@ export function extractAuthority(
         findByLabel(pages, 'groundHolder') ??
         findLetterhead(blocks)
       : null) ??
-    findIn(blocks)
+    findIn(blocks) ??
+    (type === 'licence' ? findRegionLetterhead(blocks) : null)
   );
 }

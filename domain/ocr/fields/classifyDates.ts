@@ -38,8 +38,15 @@ function getSequentialRoles(
   type: DocumentType | null,
 ): DateRole[] {
   const {captions, values} = getCaptionRun(page, block);
-  const roles = captions.flatMap(caption => getCaptionRoles(caption, type));
-  const dates = values.flatMap(value => value.dates);
+  const roles = captions.flatMap(caption =>
+    getCaptionRoles(page, caption, type),
+  );
+  // A date with its own label is not one of the table's values.
+  const dates = values.flatMap(value =>
+    value.dates.filter(
+      date => getInlineRole(page, value, date, type) !== 'ignoredDate',
+    ),
+  );
   if (captions.length > 1 && roles.length === dates.length) {
     const isAscending = dates[0]?.value < dates[1]?.value;
     const isSwapped =
@@ -55,7 +62,7 @@ function getSequentialRoles(
     return [];
   }
   return fitRoles(
-    previous.isCaption ? roles : getCaptionRoles(previous, type),
+    previous.isCaption ? roles : getCaptionRoles(page, previous, type),
     block,
   );
 }
@@ -67,14 +74,14 @@ function getAdjacentRoles(
   type: DocumentType | null,
 ): DateRole[] {
   const left = getRowNeighbor(page, block, -1);
-  const leftRoles = left ? getCaptionRoles(left, type) : [];
+  const leftRoles = left ? getCaptionRoles(page, left, type) : [];
   if (leftRoles.length > 0) {
     return leftRoles.includes('ignoredDate')
       ? ['ignoredDate']
       : leftRoles.slice(-block.dates.length);
   }
   const aboveRoles = getColumnNeighbors(page, block, -1).flatMap(caption =>
-    getCaptionRoles(caption, type),
+    getCaptionRoles(page, caption, type),
   );
   if (aboveRoles.length > 0) {
     return fitRoles(aboveRoles, block);
@@ -88,7 +95,7 @@ function classifyBlockDates(
   type: DocumentType | null,
 ): ClassifiedDate[] {
   const {text, dates, box} = block;
-  const inlineRoles = dates.map(date => getInlineRole(block, date, type));
+  const inlineRoles = dates.map(date => getInlineRole(page, block, date, type));
   const getNeighborRoles = box ? getAdjacentRoles : getSequentialRoles;
   const neighborRoles = ['bare', 'from', 'until'].includes(inlineRoles[0])
     ? getNeighborRoles(page, block, type)

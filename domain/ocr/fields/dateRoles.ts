@@ -1,16 +1,16 @@
 import type {DocumentType} from '../../documents/document';
 import type {PrintedDate} from '../page/dates';
 import {isDateLabel, type Label, type LabelKind} from '../page/labels';
-import type {Block} from '../page/page';
+import type {Block, Page} from '../page/page';
+import type {LabelOccurrence} from '../page/values';
 import {countWords, foldText, splitWords} from '../page/words';
 import {DATE_FILLER_WORDS} from '../vocabulary/labels';
-import {findTitles} from './documentType';
+import {followsOwnSubject, isForeignLabel, SENTENCE_BREAK} from './dateSubject';
 
 /** `bare` has no text beside it; `unknown` has text that is not a date label. */
 export type DateRole = LabelKind | 'bare' | 'unknown';
 
 const MAX_LABEL_DISTANCE_IN_WORDS = 7;
-const MAX_SUBJECT_DISTANCE_IN_WORDS = 9;
 const MAX_CAPTION_WORD_COUNT = 10;
 const TIME =
   /\b(?:a las |las |a les |les )?\d\d?(?:[:.]\d\d(?::\d\d)?|(?= ?h))|\bh(?:oras|ores|rs)?\b/g;
@@ -18,8 +18,6 @@ const RANGE_SEPARATOR =
   /^\W*(?:-|\b(?:al?|ao|hasta|fins|ata)\b)[a-z\d' ]{0,12}$/;
 const RANGE_CONTINUATION =
   /^ *(?:- ?\d|(?:al|a|hasta|fins|ata)(?: el| al)?(?: \d|$))/;
-/** In lowercase, these qualify the noun before them and start no field. */
-const VALIDITY_ADJECTIVE = /^(?:v[aáà]lid[oa]?|vigente?|valeder[oa]|vigor)\b/;
 const LIST_SEPARATOR = /^(?:, \d\d?)* (?:y|i|e)(?: el| o)? $|^ ?\/? ?$/;
 /** "En Soria, a" or "Lugo,", as printed before the date of a signature. */
 const SIGNATURE_PLACE =
@@ -41,36 +39,10 @@ export function isExpiryRole(role: DateRole): boolean {
   return ['expiry', 'until', 'validity', 'huntDay'].includes(role);
 }
 
-/** True when the label is about another document, such as a required policy. */
-function isForeignLabel(
-  {text}: Block,
-  label: Label,
-  type: DocumentType | null,
-): boolean {
-  const prefix = text
-    .slice(0, label.start)
-    .split(/[a-z]{3}\. |;/)
-    .pop();
-  const qualifier = /^ del? [^\d:,]{1,30}/i.exec(text.slice(label.end))?.[0];
-  const clause =
-    prefix + text.slice(label.start, label.end) + (qualifier ?? '');
-  const subject = findTitles(clause).pop();
-  if (type === null || subject?.kind === type) {
-    return false;
-  }
-  const isForeignTitle =
-    !!subject &&
-    subject.kind !== 'idCard' &&
-    countWords(clause.slice(subject.end)) <= MAX_SUBJECT_DISTANCE_IN_WORDS;
-  // A federation card and the insurance that it includes share their term.
-  const isForeignPolicy =
-    type !== 'insurance' &&
-    type !== 'federation' &&
-    /\b(?:poliza|seguro)\b/.test(foldText(clause));
-  return isForeignTitle || isForeignPolicy;
-}
-
-/** True for the second label of "pago hasta" or "visado válido hasta". */
+/**
+ * True for the second label of "pago hasta" or "el plazo finaliza". A
+ * capitalized label starts a new field instead.
+ */
 function isIgnoredDeadline({text, labels}: Block, label: Label): boolean {
   const previous = labels
     .filter(other => isDateLabel(other) && other.end <= label.start)
@@ -78,7 +50,7 @@ function isIgnoredDeadline({text, labels}: Block, label: Label): boolean {
   const isDependent =
     label.kind === 'until' ||
     label.kind === 'from' ||
-    VALIDITY_ADJECTIVE.test(text.slice(label.start));
+    (isExpiryRole(label.kind) && /^[a-z]/.test(text.slice(label.start)));
   return (
     isDependent &&
     previous?.kind === 'ignoredDate' &&
@@ -86,17 +58,52 @@ function isIgnoredDeadline({text, labels}: Block, label: Label): boolean {
   );
 }
 
+/**
+ * True for "la caza del conejo termina": an expiry label in the middle of a
+ * sentence whose subject is unknown. No table can list all that can expire.
+ */
+function hasUnknownSubject(
+  {block, label}: LabelOccurrence,
+  type: DocumentType,
+): boolean {
+  const {text, labels, dates} = block;
+  if (
+    !/^[a-z]/.test(text.slice(label.start)) ||
+    followsOwnSubject(block, label, type)
+  ) {
+    return false;
+  }
+  const previousEnds = [
+    ...dates,
+    ...labels.filter(isDateLabel).filter(({kind}) => kind !== 'date'),
+  ]
+    .map(({end}) => end)
+    .filter(end => end <= label.start);
+  const leadIn = text
+    .slice(Math.max(0, ...previousEnds), label.start)
+    .split(SENTENCE_BREAK)
+    .pop();
+  const words = getContentWords(leadIn ?? '').filter(word => !/\d/.test(word));
+  // A field's label may have an unknown adjective: "Próxima caducidad:".
+  const isField = /^ ?(?::|$)/.test(text.slice(label.end));
+  return words.length > (isField ? 1 : 0);
+}
+
 function getLabelRole(
-  block: Block,
-  label: Label,
+  occurrence: LabelOccurrence,
   type: DocumentType | null,
 ): DateRole {
-  const isPreposition = label.kind === 'until' || label.kind === 'from';
+  const {block, label} = occurrence;
+  // "Hasta" follows the sentence's verb, and a signature has no subject.
+  const hasSubject = !['until', 'from', 'issue', 'date'].includes(label.kind);
   if (
     isIgnoredDeadline(block, label) ||
-    (!isPreposition && isForeignLabel(block, label, type))
+    (hasSubject && isForeignLabel(occurrence, type))
   ) {
     return 'ignoredDate';
+  }
+  if (type && isExpiryRole(label.kind) && hasUnknownSubject(occurrence, type)) {
+    return 'unknown';
   }
   // On any other document, a day of hunting is not the term of validity.
   if (label.kind === 'huntDay' && type !== 'groundPermit' && type !== null) {
@@ -119,6 +126,7 @@ function isWithinReach(label: Label, gap: string): boolean {
 
 /** Returns the role that the text since the previous date gives to `date`. */
 export function getInlineRole(
+  page: Page,
   block: Block,
   date: PrintedDate,
   type: DocumentType | null,
@@ -142,14 +150,21 @@ export function getInlineRole(
     labels.filter(({kind}) => kind !== 'date').pop() ?? labels.pop();
   const gap = block.text.slice(label?.end, date.start);
   if (label && isWithinReach(label, gap) && !SIGNATURE_PLACE.test(gap)) {
-    const role = getLabelRole(block, label, type);
+    const role = getLabelRole({page, block, label}, type);
     // The end of a range may be unreadable; its start is still not the expiry.
     const isRangeStart =
-      /\bdel? $/i.test(gap) || RANGE_CONTINUATION.test(suffix);
+      /\bd(?:el?|o) $/i.test(gap) || RANGE_CONTINUATION.test(suffix);
     return role === 'validity' && isRangeStart ? 'start' : role;
   }
-  if (/^del $/i.test(prefix)) {
+  if (/^d(?:el|o) $/i.test(prefix)) {
     return 'from';
+  }
+  // An unknown label can still name its subject: "Temporada general: …".
+  if (
+    prefix.includes(':') &&
+    isForeignLabel({page, block, label: date}, type)
+  ) {
+    return 'ignoredDate';
   }
   if (SIGNATURE_PLACE.test(prefix) && getContentWords(prefix).length > 0) {
     return 'issue';
@@ -161,6 +176,7 @@ export function getInlineRole(
 
 /** Returns the roles of the date labels that have no value in `block`. */
 export function getCaptionRoles(
+  page: Page,
   block: Block,
   type: DocumentType | null,
 ): DateRole[] {
@@ -171,7 +187,7 @@ export function getCaptionRoles(
   return block.labels
     .filter(label => isCaption && isDateLabel(label))
     .filter(label => !/\d\d|: ?\w/.test(block.text.slice(label.end)))
-    .map(label => getLabelRole(block, label, type));
+    .map(label => getLabelRole({page, block, label}, type));
 }
 
 /**

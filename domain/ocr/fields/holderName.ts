@@ -70,16 +70,29 @@ function readSecondLine(
   return isName ? next.text : null;
 }
 
+/** A long name beside its label can wrap within its table cell. */
+function readWrappedName(occurrence: LabelOccurrence, text: string): string {
+  const isBeside =
+    getRowNeighbor(occurrence.page, occurrence.block, 1)?.text === text;
+  const secondLine = isBeside ? readSecondLine(occurrence, text) : null;
+  return secondLine && countWords(secondLine) <= 2
+    ? `${text} ${secondLine}`
+    : text;
+}
+
 function readFullName(occurrence: LabelOccurrence): string | null {
   const {kind} = occurrence.label;
   return findFirst(getValueTexts(occurrence), text => {
+    if (kind === 'grantee') {
+      return parseFullName(text.replace(/^ (?:de |d['’])/, ''));
+    }
     if (kind !== 'invertedName') {
-      return parseFullName(
-        kind === 'grantee' ? text.replace(/^ (?:de |d['’])/, '') : text,
-      );
+      return parseFullName(readWrappedName(occurrence, text));
     }
     // A TIE prints the surnames on one line and the given names on the next.
-    const givenName = countWords(text) <= 2 && readSecondLine(occurrence, text);
+    const hasOnlySurnames =
+      !text.includes(',') && !text.split(' ').some(isGivenName);
+    const givenName = hasOnlySurnames && readSecondLine(occurrence, text);
     return parseFullName(givenName ? `${text}, ${givenName}` : text, true);
   });
 }

@@ -77,12 +77,10 @@ function moveSurnamesLast(words: string[]): string[] {
   return [...words.slice(index), ...words.slice(0, index)];
 }
 
-function isPersonName(words: string[], afterComma: string[]): boolean {
-  const foldedWords = splitWords(words.join(' ')).map(word => word.text);
+function isPersonName(words: string[]): boolean {
   return (
     words.length <= MAX_NAME_WORD_COUNT &&
-    !foldedWords.some(word => nonPersonWords.has(word)) &&
-    (!nonPersonFirstWords.has(foldedWords[0]) || afterComma.some(isGivenName))
+    !splitWords(words.join(' ')).some(word => nonPersonWords.has(word.text))
   );
 }
 
@@ -95,7 +93,7 @@ function splitNameParts(text: string): [string[], string[]] {
   const words = takeNameWords(first);
   const isComplete = words.length === first.trim().split(' ').length;
   const afterComma = isComplete ? takeNameWords(second) : [];
-  return isPersonName(words, afterComma) ? [words, afterComma] : [[], []];
+  return isPersonName(words) ? [words, afterComma] : [[], []];
 }
 
 /** Reads a given name or surnames from the start of `text`. */
@@ -117,7 +115,12 @@ export function parseFullName(text: string, isInverted = false): string | null {
   if (hasGivenNameAfterComma) {
     return formatProperName([...afterComma, ...words].join(' '));
   }
-  if (wordCount < 2) {
+  // A lone lowercase letter is what remains of an unreadable given name.
+  if (
+    wordCount < 2 ||
+    /^[a-z]$/.test(words[0]) ||
+    nonPersonFirstWords.has(foldText(words[0]))
+  ) {
     return null;
   }
   const startsWithSurname =

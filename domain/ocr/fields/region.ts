@@ -1,19 +1,16 @@
 import type {DocumentType} from '../../documents/document';
 import type {RegionCode} from '../../regions';
 import {findFirst, type Page} from '../page/page';
-import {createPhraseFinder} from '../page/phrases';
 import {findOccurrences, getValueTexts} from '../page/values';
 import {foldText, splitWords} from '../page/words';
-import {GROUND_PREFIXES, REGION_TERMS} from '../vocabulary/regions';
-import {findAuthorityTerms} from './authority';
+import {GROUND_PREFIXES} from '../vocabulary/regions';
+import {findAuthorityTerms, findRegionTerms} from './authority';
 
 interface RegionContext {
   type: DocumentType | null;
   authority: string | null;
   holderName: string | null;
 }
-
-const findRegionTerms = createPhraseFinder(REGION_TERMS, {isExact: true});
 
 const NATIONAL_TYPES: (DocumentType | null)[] = [
   'insurance',

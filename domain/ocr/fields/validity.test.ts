@@ -82,6 +82,7 @@ describe('dates that are not about the document', () => {
   it.each([
     'Fecha de nacimiento: 04/11/1983',
     'Nacido el 4 de noviembre de 2009',
+    'Fecha y lugar de nacimiento: 04/11/1983 Soria',
     'Tasa abonada el 01/09/2026',
     'Plazo de pago hasta el 30/09/2026',
     'Impreso el 25/09/2026',
@@ -110,6 +111,11 @@ describe('doubtful expiry dates', () => {
   it.each([
     ['precedes the issue date', ['Expedida: 13/05/2026', 'Caduca: 12/05/2021']],
     ['contradicts another', ['Caduca: 12/05/2027', 'Caduca: 12/05/2029']],
+    [
+      'is extended later',
+      ['Vence el 12/05/2027, licencia ampliada hasta el 12/09/2027'],
+    ],
+    ['starts an unreadable Galician range', ['Válida do 13/05/2026 ao 1?']],
     ['ends an unreadable range', ['Vigencia: 13/05/2026 - 12/0?/2']],
     ['is only a duration', ['Validez: 5 años desde el 13/05/2026']],
     ['is only a season', ['Temporada 2026/2027']],

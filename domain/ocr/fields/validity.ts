@@ -72,7 +72,11 @@ function getExpiryCandidates(dates: ClassifiedDate[]): string[] | null {
   );
   return findFirst(EXPIRY_ROLES, role => {
     const values = getValues(reliableDates, role);
-    return values.length > 0 ? values : null;
+    // "Vence el…, queda renovada hasta…": a later "hasta" is a contradiction.
+    const extensions = getValues(reliableDates, 'until').filter(
+      value => value > values[0],
+    );
+    return values.length > 0 ? [...new Set([...values, ...extensions])] : null;
   });
 }
 

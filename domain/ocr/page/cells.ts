@@ -17,8 +17,8 @@ const MAX_WRAP_GAP_IN_HEIGHTS = 1;
 const MAX_PARAGRAPH_LINE_COUNT = 10;
 const MIN_PROSE_LINE_LENGTH = 50;
 const OPEN_ENDING =
-  /(?:\b(?:de|del|el|la|las|al|con|que|hasta|desde|dia|fins|ata|do|da|dna\.?|don|dona)|\d ?-|,)$/;
-
+  /(?:\b(?:de|del|el|la|las|al|con|que|hasta|desde|dia|fins|ata|do|da|dna\.?|don|dona|san|santa)|\d ?-|,)$/;
+const HYPHENATED_ENDING = /[A-Za-zÀ-ÿ]-$/;
 const OPEN_START = /^(?:de|del|en|al|a|hasta|fins|ata|y) |^[/-] ?\d/;
 const FIELD_START = /^[A-ZÁÉÍÓÚ][^:\d]{1,30}:/;
 
@@ -63,7 +63,11 @@ function isWrapped(line: string, nextLine: string): boolean {
   if (!isNextLowercase && (isNextCaption || FIELD_START.test(nextLine))) {
     return false;
   }
-  if (OPEN_ENDING.test(foldText(line)) || / (?:a|y|D\.)$/.test(line)) {
+  if (
+    OPEN_ENDING.test(foldText(line)) ||
+    HYPHENATED_ENDING.test(line) ||
+    / (?:a|y|D\.)$/.test(line)
+  ) {
     return true;
   }
   if (OPEN_START.test(nextLine)) {
@@ -98,6 +102,14 @@ function findParagraphAbove(
     .pop();
 }
 
+/** A hyphen before a lowercase letter splits a word; any other is part of it. */
+function joinWrappedLines(line: string, nextLine: string): string {
+  if (!HYPHENATED_ENDING.test(line)) {
+    return `${line} ${nextLine}`;
+  }
+  return (/^[a-zà-ÿ]/.test(nextLine) ? line.slice(0, -1) : line) + nextLine;
+}
+
 function joinParagraphs(rows: Cell[][]): Cell[] {
   const paragraphs: Cell[][] = [];
   for (const row of rows) {
@@ -115,7 +127,7 @@ function joinParagraphs(rows: Cell[][]): Cell[] {
     }
   }
   return paragraphs.map(lines => ({
-    text: lines.map(line => line.text).join(' '),
+    text: lines.map(line => line.text).reduce(joinWrappedLines),
     box: mergeBoxes(lines.flatMap(line => line.box ?? [])),
   }));
 }

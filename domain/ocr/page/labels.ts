@@ -18,6 +18,8 @@ export type LabelKind = keyof typeof LABELS;
 export type Label = Phrase<LabelKind>;
 
 const MIN_HEADER_LABEL_SHARE = 0.75;
+/** In LIC-004417 or EXP-CZ-118, the abbreviation is part of the number. */
+const CODE_WITH_PREFIX = /^(?:LIC|EXP|REF)-(?:[A-Z]+-)?\d/;
 
 const findLabelPhrases = createPhraseFinder<LabelKind>(LABELS);
 
@@ -98,15 +100,17 @@ function getCompoundKind(
 /** Finds the labels of `text`. A compound or bilingual label counts as one. */
 export function findLabels(text: string): Label[] {
   // Right to left, so that "Nº" joins the noun after it before the one before.
-  return findLabelPhrases(text).reduceRight<Label[]>((labels, label) => {
-    const next: Label | undefined = labels[0];
-    const separator = text.slice(label.end, next?.start);
-    const isAdjacent = next && countWords(separator) === 0;
-    const kind = isAdjacent && getCompoundKind(label, next, text);
-    return kind
-      ? [{kind, start: label.start, end: next.end}, ...labels.slice(1)]
-      : [label, ...labels];
-  }, []);
+  return findLabelPhrases(text)
+    .filter(label => !CODE_WITH_PREFIX.test(text.slice(label.start)))
+    .reduceRight<Label[]>((labels, label) => {
+      const next: Label | undefined = labels[0];
+      const separator = text.slice(label.end, next?.start);
+      const isAdjacent = next && countWords(separator) === 0;
+      const kind = isAdjacent && getCompoundKind(label, next, text);
+      return kind
+        ? [{kind, start: label.start, end: next.end}, ...labels.slice(1)]
+        : [label, ...labels];
+    }, []);
 }
 
 /** True when `text` holds labels and no value. A header row may have unknown labels. */

@@ -8,6 +8,7 @@ export const TYPE_TITLES: Vocabulary<DocumentType> = {
     'licencia única, licencia para cazar, licencia para el ejercicio de la caza',
     'licencia para la práctica, licencia cinegética, licencia anual de caza',
     'licencia temporal de caza, licencia regional de caza, llicència de caça, llicència interautonòmica',
+    'licenza interautonómica, llicència per caçar, llicència per a caçar',
     'licenza de caza, ehiza lizentzia, ehizarako lizentzia, ehizako lizentzia',
   ],
   insurance: [
@@ -29,13 +30,16 @@ export const TYPE_TITLES: Vocabulary<DocumentType> = {
     'permiso diario, permiso de temporada, permiso de rececho, permiso cinegético',
     'autorización de caza, autorización para cazar, autorización del titular',
     'autorización del coto, autorización de espera, autorización de aguardo',
+    'autorización de rececho, autorización de batida, autorización de montería',
     'tarjeta del coto, tarjeta de socio, tarjeta de caza, tarjeta de invitado',
     'carné de socio, carnet de socio, pase de caza, pase de invitado, pase diario',
     'pase de montería, permiso de batida, permiso de montería, permiso de espera',
     'pase de temporada, permís de caça, autorització de caça, targeta de soci',
     'carnet de soci, tarxeta de socio, ehiza baimena, bazkide txartela',
   ],
-  weaponGuide: ['guía de pertenencia, guía de arma, guia de pertinença'],
+  weaponGuide: [
+    'guía de pertenencia, guía de arma, número de guía, guia de pertinença',
+  ],
   weaponLicence: [
     'licencia de armas, licencia de arma, permiso de armas, llicència de armes',
     'licencia para armas',
@@ -60,7 +64,7 @@ export const TYPE_TITLES: Vocabulary<DocumentType> = {
     'tarjeta sanitaria, certificado médico, informe de aptitud psicofísica',
     'certificado de aptitud psicofísica',
     'tarjeta europea de armas, animales de compañía, cesión de arma',
-    'cesión temporal, préstamo de arma',
+    'cesión temporal, préstamo de arma, asamblea, boletín de denuncia',
   ],
 };
 
@@ -106,6 +110,7 @@ export const TYPE_HINTS: Vocabulary<DocumentType> = {
 /** First words of a short line that mentions a title without being one. */
 export const NON_HEADING_WORDS = [
   'servicio seccion negociado unidad oficina incluye debe requiere',
+  'presente lleve adjunte aporte imprescindible necesaria necesario',
 ];
 
 /** Labels of the fields whose value says what the document is. */

@@ -24,17 +24,18 @@ export const DATE_LABELS = {
     'cad, caduc, vto, vcto, venc, vencim',
     'expira, expiración, fin, final, finaliza, finalizan, finalización, término',
     'termina, terminación, extinción, límite de validez, próxima renovación',
-    'renovar antes, renovación antes, último día, se renueva, fecha de renovación',
-    'cierre, acaba, concluye, pierde su validez, límite de vigencia',
+    'renovar antes, renovación antes, último día, se renueva',
+    'cierre, acaba, concluye, límite de vigencia',
+    'pierde su validez, pierde su vigencia, perderá su validez, perderá su vigencia',
     'caducitat, venciment, fi, finalitza, caducidade, vencemento, remate, remata',
     'iraungitze, iraungitze data, iraungipen data, amaiera, amaiera data',
     'bukaera data, muga eguna, noiz arte, expiry, expiry date, date of expiry',
     'valid until, card expiry',
   ],
-  until: ['hasta, fins, fins al, fins a, ata'],
+  until: ['hasta, fins, fins al, fins a, ata, até'],
   validity: [
     'validez, válida, válido, val, vigencia, vigente, vigor, periodo, duración',
-    'valedera, valedero, plazo de validez, plazo de vigencia',
+    'valedera, valedero, fecha de renovación, plazo de validez, plazo de vigencia',
     'cobertura, validesa, vàlid, vigent, període, durada, validade, vixencia, vixente',
     'balioa, balio epea, baliozkotasuna, indarraldia, iraupena, validity',
   ],
@@ -49,6 +50,8 @@ export const DATE_LABELS = {
   ],
   ignoredDate: [
     'nacimiento, nacido, nacida, nac, nacim, naixement, nascut, nascuda, nacemento',
+    'fecha y lugar de nacimiento, lugar y fecha de nacimiento',
+    'data i lloc de naixement, data e lugar de nacemento',
     'jaiotze data, jaiotza data, jaioteguna, birth, date of birth',
     'pago, pagado, pagada, pagar, abono, abonada, abonado, ingreso, ingresar, cargo',
     'cobro, devengo, liquidación, autoliquidación, fecha valor, operación',
@@ -60,11 +63,12 @@ export const DATE_LABELS = {
     'ley, decreto, orden, resolución, reglamento, convenio, publicado, publicada',
     'llei, decret, ordre, lei, orde, legea, boe, boja, docm, bocyl, dogc, dog, doe',
     'examen, prueba, pruebas, celebrado, celebrada, celebradas, convocatoria',
-    'subasta, adjudicación, caducó, prórroga, oponerse, anterior',
+    'subasta, adjudicación, caducó, caducada, vencida, prórroga, oponerse, anterior',
     'renovable, renovarla, renovarlo, renovarse, recurso, modificada, edición',
     'prova, proves, proba, probas, azterketa data, sorteo, solicitud, aprobado',
     'revista, revisión, visado, reconocimiento, inscrita, inscripción, alta',
     'antigüedad, residente, socio desde, federado desde, cliente desde',
+    'asegurado desde, miembro desde, soci des de, federat des de',
     'primera expedición, veda, periodo hábil, época hábil, temporada hábil',
     'vacuna, vacunación, revacunación, dni válido hasta, caducidad del dni',
     'último día de pago, último día de ingreso, caducidad de la copia, caducitat còpia',
@@ -113,7 +117,7 @@ export const NAME_LABELS = {
     'a favor, a nombre, autoriza a, concede a, otorga a, expedida a, expedido a',
     'certifica que, certifico que, certificamos que, constar que, acredita que',
     'concedida a, pertenece a, expedida a favor, expedido a favor, garantiza a',
-    'otorgado a, otorgada a, concedido a, emitido a, emitida a',
+    'otorgado a, otorgada a, concedido a, emitido a, emitida a, atorga a',
     'acredita a, conceder a, autorizo a, autorízase a, autoritza a, concedeix a',
   ],
   policyholder: [
@@ -131,7 +135,8 @@ export const NUMBER_LABELS = {
   ],
   weaponLicenceNumber: ['licencia de armas, permiso de armas'],
   policyNumber: [
-    'póliza, póliza de seguro, póliza colectiva, contrato, pòlissa, poliza, policy',
+    'póliza, póliza de caza, póliza de seguro, póliza colectiva, contrato',
+    'pòlissa, policy',
   ],
   federationNumber: [
     'licencia federativa, tarjeta federativa, licencia deportiva',
@@ -164,7 +169,7 @@ export const NUMBER_LABELS = {
 export const TEXT_LABELS = {
   insurer: [
     'aseguradora, entidad aseguradora, compañía aseguradora, asegurador, compañía',
-    'asseguradora, companyia',
+    'acreedor, asseguradora, companyia',
   ],
   authority: [
     'expedida por, expedido por, emitida por, emitido por, órgano emisor, emisor',
@@ -195,6 +200,6 @@ export const TEXT_LABELS = {
 export const DATE_FILLER_WORDS = [
   'dia dias fecha sera proximo inclusive presente esta este anual ano anos',
   'licencia llicencia licenza poliza seguro permiso tarjeta contrato documento',
-  'certificado autorizacion garantias caza',
+  'certificado autorizacion garantias caza curso tiene tendra con que nueva nuevo',
   'lunes martes miercoles jueves viernes sabado domingo dissabte diumenge',
 ];

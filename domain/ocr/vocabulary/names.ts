@@ -22,7 +22,7 @@ export const GIVEN_NAMES = [
   'rosa rosario ruben rufino salvador samuel sandra sara saturnino sergio',
   'silvia sofia sonia susana teo teodoro teresa toni unai uxia valentin',
   'veronica victor victoria victoriano virginia xabier xavier xoan xose',
-  'yolanda',
+  'vicent yolanda',
 ];
 
 /** Names one edit away from a label ("vigente"), which are not misreads of it. */
