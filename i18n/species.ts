@@ -78,18 +78,24 @@ function pluralizeName(name: string): string {
     .join(' ');
 }
 
+const LISTED_NAME_BY_KEY = new Map(
+  LISTED_SPECIES.flatMap(name =>
+    [name, pluralizeName(name)].map(
+      form => [normalizeName(form), name] as const,
+    ),
+  ),
+);
+
 export function isListedSpecies(name: string): boolean {
   return LISTED_SPECIES.includes(name);
 }
 
 /** The listed spelling of typed text ("jabalies" is "Jabalí"), or else the text. */
 export function getSpeciesName(text: string): string {
-  const key = normalizeName(text);
-  const listedName = LISTED_SPECIES.find(
-    name =>
-      normalizeName(name) === key || normalizeName(pluralizeName(name)) === key,
+  return (
+    LISTED_NAME_BY_KEY.get(normalizeName(text)) ??
+    capitalize(text.trim().replace(/\s+/g, ' '))
   );
-  return listedName ?? capitalize(text.trim().replace(/\s+/g, ' '));
 }
 
 /** As it reads after `count`: "jabalí", "perdices rojas". */
