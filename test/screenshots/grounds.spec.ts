@@ -18,6 +18,7 @@ test('new ground', async ({openApp, captureScreen}) => {
   await pressButton(app, 'Guardar');
   await captureScreen('grounds-form-invalid');
   await pressButton(app, /^Límite/);
+  await expect(app.screen.getByText(/Acerca el mapa/)).toBeVisible();
   await captureScreen('grounds-boundary-empty');
   await pressButton(app, 'Ver mi posición');
   await drawVertices(app, [
@@ -36,6 +37,7 @@ test('new ground', async ({openApp, captureScreen}) => {
   await captureScreen('grounds-stands-empty');
   await pressButton(app, 'Añadir un puesto');
   await pressButton(app, 'Marcar aquí');
+  await expect(app.screen.getByLabel('Número o nombre')).toHaveValue('1');
   await captureScreen('grounds-stand-new');
 });
 
@@ -46,8 +48,11 @@ test('stored ground', async ({openApp, captureScreen}) => {
     sampleData: [{...SAMPLE_GROUND, name: LONG_NAME, stands}],
   });
   await openGroundForm(app, LONG_NAME);
+  await expect(app.screen.getByText('Editar coto')).toBeVisible();
+  await expect(app.screen.getByTestId('map-view')).toBeVisible();
   await captureScreen('grounds-form');
   await pressButton(app, /^Límite/);
+  await expect(app.screen.getByLabel('Punto 1')).toBeVisible();
   await captureScreen('grounds-boundary');
   await pressButton(app, 'Punto 1');
   await captureScreen('grounds-boundary-selected');
@@ -71,6 +76,7 @@ test('import', async ({openApp, captureScreen}) => {
   const app = await openApp({sampleData: [SAMPLE_GROUND]});
   await openGroundForm(app, SAMPLE_GROUND.name);
   await pressButton(app, /^Importar un archivo/);
+  await expect(app.screen.getByText('Elegir un archivo')).toBeVisible();
   await captureScreen('grounds-import');
   await pickGroundFile(
     app,

@@ -23,15 +23,19 @@ export interface GeometryEditorProps {
 export function GeometryCard(props: GeometryEditorProps): ReactElement {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
-  const {boundary, stands} = props.ground;
-  const bounds = useMemo(
-    () => getBoundingBox(boundary, stands),
-    [boundary, stands],
-  );
+  const {id, boundary, stands} = props.ground;
+  const thumbnail = useMemo(() => {
+    // At this size, the stands would hide the boundary.
+    const shownStands = boundary ? [] : stands;
+    return {
+      ground: {id, boundary, stands: shownStands},
+      bounds: getBoundingBox(boundary, shownStands),
+    };
+  }, [id, boundary, stands]);
   const boundaryText = useMemo(() => describeBoundary(boundary), [boundary]);
   return (
     <Card>
-      {bounds && <MapThumbnail ground={props.ground} bounds={bounds} />}
+      {thumbnail.bounds && <MapThumbnail {...thumbnail} />}
       <ListRow
         icon="gateway"
         title={formatMessage(messages.boundary)}

@@ -6,12 +6,10 @@ import {FormScreen} from '../../components/forms/FormScreen';
 import {SelectField} from '../../components/forms/SelectField';
 import {TextField} from '../../components/forms/TextField';
 import {SectionTitle} from '../../components/SectionTitle';
+import {useDeletion} from '../../components/useDeletion';
 import type {Ground, GroundGeometry} from '../../domain/grounds/ground';
 import {REGION_CODES} from '../../domain/regions';
 import {useNavigation} from '../../helpers/navigation';
-import {useAction} from '../../helpers/useAction';
-import {useDialogs} from '../../helpers/useDialogs';
-import {commonMessages} from '../../i18n/commonMessages';
 import {getRegionName} from '../../i18n/regions';
 import {useAppDispatch} from '../../store/hooks';
 import {createRecordId, deleteRecord, saveRecord} from '../../store/records';
@@ -23,25 +21,23 @@ function DeleteButton({ground}: {ground: Ground}): ReactElement {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
-  const deletion = useAction(async () => {
-    const isConfirmed = await dialogs.confirm({
-      title: formatMessage(messages.deleteTitle, {name: ground.name}),
+  const deletion = useDeletion<Ground>({
+    describe: ({name}) => ({
+      title: formatMessage(messages.deleteTitle, {name}),
       message: formatMessage(messages.deleteMessage),
-      confirmLabel: formatMessage(commonMessages.delete),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await dispatch(deleteRecord(ground));
+    }),
+    async perform(target) {
+      await dispatch(deleteRecord(target));
       await navigation.close();
-    }
-  }, formatMessage(messages.deleteFailed));
+    },
+    errorTitle: formatMessage(messages.deleteFailed),
+  });
   return (
     <Button
       variant="destructive"
       icon="delete"
       label={formatMessage(messages.delete)}
-      onPress={deletion.run}
+      onPress={() => deletion.run(ground)}
     />
   );
 }

@@ -42,8 +42,8 @@ export function MapAndList<Item>({
 }
 
 const styles = StyleSheet.create({
-  map: {flex: 4},
-  list: {flex: 5},
+  map: {flexGrow: 4, flexBasis: 0},
+  list: {flexGrow: 5, flexBasis: 0},
   listContent: {paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12},
   listHeader: {gap: 8, marginBottom: 8},
 });

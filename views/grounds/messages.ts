@@ -37,17 +37,16 @@ export const boundaryMessages = createMessages('groundBoundary', {
   traceHint: 'Toca el mapa en cada esquina, por orden.',
   editHint: 'Toca el mapa para añadir un punto, o un punto para cambiarlo.',
   hiddenVerticesHint: 'Acerca el mapa para ver todos los puntos.',
-  moveHint: 'Toca adónde va este punto, o mantenlo pulsado y arrástralo.',
+  moveHint: 'Para moverlo, toca su nuevo sitio o mantenlo pulsado y arrastra.',
   vertexCount: '{count, plural, one {# punto} other {# puntos}}',
-  incomplete: 'Cada zona necesita al menos 3 puntos.',
-  crossing: 'El límite se cruza: las hectáreas no son fiables.',
+  incomplete: 'Una zona necesita 3 puntos o más.',
+  crossing: 'El límite se cruza: revisa los puntos.',
   vertexLimitTitle: 'No caben más puntos',
   vertexLimitMessage:
     'Un límite admite {max, number} puntos. Quita alguno para añadir otro.',
   undo: 'Deshacer',
-  removeVertex: 'Quitar el punto',
+  removeVertex: 'Quitar punto',
   deselect: 'Dejarlo',
-  showPosition: 'Ver mi posición',
   moreOptions: 'Más opciones',
   addPart: 'Dibujar otra zona',
   addPartDetail: 'Para un coto con terrenos separados',
@@ -75,6 +74,7 @@ export const standMessages = createMessages('groundStands', {
   moveDetail: 'En el mapa o adonde estás',
   delete: 'Borrar el puesto',
   deleteMessage: 'Dejará de estar en este coto.',
+  deleteFailed: 'No se ha podido borrar el puesto',
 });
 
 export const importMessages = createMessages('groundImport', {
@@ -102,7 +102,7 @@ export const importMessages = createMessages('groundImport', {
   keepStands: 'Conservar mis puestos',
   keepBoundary: 'Conservar mi límite',
   added: 'Se añade lo importado',
-  replaced: 'Se sustituye por lo importado',
+  replaced: 'Lo importado ocupa su lugar',
   replaceTitle: '¿Sustituir lo que ya tienes?',
   replaceBoundary: 'El límite actual se cambia por el del archivo.',
   replaceStands:

@@ -96,28 +96,41 @@ export function BoundaryEdit({
   const footer = (
     <>
       <BoundarySummary editor={editor} />
-      {selected ? (
-        <View style={styles.vertexActions}>
-          <Button
-            variant="destructive"
-            label={formatMessage(boundaryMessages.removeVertex)}
-            onPress={() => applyDraft(removeVertex(draft, selected))}
-            style={styles.vertexAction}
-          />
-          <Button
-            variant="tonal"
-            label={formatMessage(boundaryMessages.deselect)}
-            onPress={() => editor.selectVertex(null)}
-            style={styles.vertexAction}
-          />
-        </View>
-      ) : (
-        <Button
-          label={formatMessage(messages.done)}
-          isDisabled={!isComplete}
-          onPress={finishEditing}
-        />
-      )}
+      <View style={styles.actions}>
+        {selected ? (
+          <>
+            <Button
+              variant="destructive"
+              label={formatMessage(boundaryMessages.removeVertex)}
+              onPress={() => applyDraft(removeVertex(draft, selected))}
+              style={styles.action}
+            />
+            <Button
+              variant="tonal"
+              label={formatMessage(boundaryMessages.deselect)}
+              onPress={() => editor.selectVertex(null)}
+              style={styles.action}
+            />
+          </>
+        ) : (
+          <>
+            <Button
+              variant="tonal"
+              icon="rollback"
+              label={formatMessage(boundaryMessages.undo)}
+              isDisabled={!editor.hasChanges}
+              onPress={editor.undoChange}
+              style={styles.action}
+            />
+            <Button
+              label={formatMessage(messages.done)}
+              isDisabled={!isComplete}
+              onPress={finishEditing}
+              style={styles.action}
+            />
+          </>
+        )}
+      </View>
     </>
   );
   return (
@@ -128,6 +141,6 @@ export function BoundaryEdit({
 }
 
 const styles = StyleSheet.create({
-  vertexActions: {flexDirection: 'row', gap: 8},
-  vertexAction: {flexGrow: 1, flexShrink: 1},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  action: {flexGrow: 1},
 });

@@ -1,9 +1,9 @@
 import {type ReactElement, useMemo, useRef, useState} from 'react';
 import {type MessageDescriptor, useIntl} from 'react-intl';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import {GroundMapView} from '../../../components/map/GroundMapView';
-import {MapButton} from '../../../components/map/MapButton';
 import {mapColors} from '../../../components/map/mapColors';
+import {PositionButton} from '../../../components/map/PositionButton';
 import {useIsConnected} from '../../../components/map/useIsConnected';
 import type {MapController} from '../../../components/map/useMapCamera';
 import {usePosition} from '../../../components/map/usePosition';
@@ -16,9 +16,8 @@ import {
   hasRoomForVertex,
   moveVertex,
 } from '../../../domain/grounds/boundaryDraft';
-import {SCREEN_MARGIN} from '../../../helpers/theme';
 import {useDialogs} from '../../../helpers/useDialogs';
-import type {MapMarker} from '../../../services/map';
+import type {MapMarker, MapPadding} from '../../../services/map';
 import {useAppSelector} from '../../../store/hooks';
 import {selectIsGroundDownloaded} from '../../../store/tileAreas';
 import {MapHint} from '../../map/MapHint';
@@ -29,6 +28,8 @@ import type {BoundaryEditor} from './useBoundaryDraft';
 // Below this zoom a finger covers kilometres, so a first press zooms in.
 const MIN_DRAWING_ZOOM = 10;
 const ZOOM_STEP = 3;
+
+const HINT_PADDING: MapPadding = {top: 48, bottom: 0};
 
 interface Props extends Pick<GeometryEditorProps, 'ground'> {
   editor: BoundaryEditor;
@@ -110,6 +111,7 @@ export function BoundaryMap({ground, editor}: Props): ReactElement {
     <GroundMapView
       ref={mapRef}
       ground={{...ground, boundary}}
+      padding={HINT_PADDING}
       position={position}
       lines={editor.incompleteRings
         .filter(points => points.length > 1)
@@ -123,18 +125,8 @@ export function BoundaryMap({ground, editor}: Props): ReactElement {
       onViewportChange={setCamera}>
       <MapHint text={formatMessage(getHint())} />
       {position && (
-        <View style={styles.positionButton}>
-          <MapButton
-            icon="aim"
-            label={formatMessage(messages.showPosition)}
-            onPress={() => mapRef.current?.centerOn(position)}
-          />
-        </View>
+        <PositionButton onPress={() => mapRef.current?.centerOn(position)} />
       )}
     </GroundMapView>
   );
 }
-
-const styles = StyleSheet.create({
-  positionButton: {position: 'absolute', right: SCREEN_MARGIN, bottom: 32},
-});

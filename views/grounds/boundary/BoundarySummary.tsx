@@ -1,8 +1,7 @@
 import {type ReactElement, useMemo} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {IconButton} from '../../../components/IconButton';
 import {describeBoundary} from '../groundText';
 import {boundaryMessages as messages} from '../messages';
 import type {BoundaryEditor} from './useBoundaryDraft';
@@ -10,7 +9,7 @@ import type {BoundaryEditor} from './useBoundaryDraft';
 /** At 200%, the footer would leave no room for the map. */
 const MAX_FONT_SCALE = 1.4;
 
-/** The area, the vertex count or a fault of the shape, and the undo button. */
+/** The area, above the vertex count or a fault of the shape. */
 export function BoundarySummary({
   editor,
 }: {
@@ -23,30 +22,16 @@ export function BoundarySummary({
   const detail =
     incompleteRings.length > 0 ? messages.incomplete : defaultDetail;
   return (
-    <View style={styles.row}>
-      <View accessible aria-live="polite" style={styles.text}>
-        <AppText variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {areaText}
-        </AppText>
-        <AppText
-          variant="detail"
-          color={detail === messages.crossing ? 'warning' : 'textSecondary'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {formatMessage(detail, {count: vertices.length})}
-        </AppText>
-      </View>
-      <IconButton
-        icon="undo"
-        background="primaryContainer"
-        label={formatMessage(messages.undo)}
-        isDisabled={!editor.hasChanges}
-        onPress={editor.undoChange}
-      />
+    <View accessible aria-live="polite">
+      <AppText variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {areaText}
+      </AppText>
+      <AppText
+        variant="detail"
+        color={detail === messages.crossing ? 'warning' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {formatMessage(detail, {count: vertices.length})}
+      </AppText>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 12},
-  text: {flex: 1},
-});

@@ -7,17 +7,20 @@ import type {MapController} from '../../../components/map/useMapCamera';
 import {getBoundingBox} from '../../../domain/geo/measurements';
 import {joinParts} from '../../../domain/geo/polygon';
 import {
+  type BoundaryCandidate,
   findCandidateAt,
   type ImportPreview,
 } from '../../../domain/grounds/groundImport';
+import type {MapPadding, MapPolygon} from '../../../services/map';
 import {MapHint} from '../../map/MapHint';
 import type {GeometryEditorProps} from '../GeometryCard';
 import {importMessages as messages} from '../messages';
 
 const MAX_DRAWN_CANDIDATES = 300;
 
-const SELECTED_COLORS = {fillColor: 'rgba(242, 107, 29, 0.35)'};
-const UNSELECTED_COLORS = {
+const HINT_PADDING: MapPadding = {top: 24, bottom: 0};
+const HIGHLIGHT_FILL = 'rgba(242, 107, 29, 0.4)';
+const OUTLINE_COLORS = {
   strokeColor: 'rgba(31, 61, 43, 0.5)',
   fillColor: mapColors.selectionFill,
 };
@@ -27,6 +30,13 @@ interface Props extends Pick<GeometryEditorProps, 'ground'> {
   preview: ImportPreview;
   selectedIndexes: ReadonlySet<number>;
   onCandidatePress(index: number): void;
+}
+
+function toMapPolygon(
+  {outline}: BoundaryCandidate,
+  overrides: Partial<MapPolygon>,
+): MapPolygon {
+  return {...getBoundaryPolygons(outline)[0], ...overrides};
 }
 
 export function CandidateMap({
@@ -45,24 +55,31 @@ export function CandidateMap({
       ),
     [candidates, stands],
   );
-  const polygons = useMemo(
+  // Stable, so that a change of selection redraws only the highlights.
+  const outlines = useMemo(
     () =>
-      [...new Set([...selectedIndexes, ...candidates.keys()])]
+      candidates
         .slice(0, MAX_DRAWN_CANDIDATES)
-        // Later polygons cover earlier ones, and the selected ones come first.
-        .reverse()
-        .map(index => {
-          const isSelected = selectedIndexes.has(index);
-          return {
-            ...getBoundaryPolygons(candidates[index].outline)[0],
-            ...(isSelected ? SELECTED_COLORS : UNSELECTED_COLORS),
-            id: `candidate-${index}-${isSelected}`,
-          };
-        }),
+        .map((candidate, index) =>
+          toMapPolygon(candidate, {...OUTLINE_COLORS, id: `outline-${index}`}),
+        ),
+    [candidates],
+  );
+  const highlights = useMemo(
+    () =>
+      [...selectedIndexes]
+        .slice(0, MAX_DRAWN_CANDIDATES)
+        .map(index =>
+          toMapPolygon(candidates[index], {
+            fillColor: HIGHLIGHT_FILL,
+            id: `highlight-${index}`,
+          }),
+        ),
     [candidates, selectedIndexes],
   );
+  const hasChoices = candidates.length > 1;
   const hint =
-    polygons.length < candidates.length
+    outlines.length < candidates.length
       ? messages.partialMapHint
       : messages.mapHint;
 
@@ -71,17 +88,18 @@ export function CandidateMap({
       ref={mapRef}
       ground={ground}
       initialBounds={fileBounds}
-      polygons={polygons}
+      padding={hasChoices ? HINT_PADDING : undefined}
+      polygons={[...outlines, ...highlights]}
       onPress={position => {
         const index = findCandidateAt(candidates, position);
         if (index !== null) {
           onCandidatePress(index);
         }
       }}>
-      {candidates.length > 1 && (
+      {hasChoices && (
         <MapHint
           text={formatMessage(hint, {
-            shown: polygons.length,
+            shown: outlines.length,
             count: candidates.length,
           })}
         />

@@ -7,13 +7,12 @@ import {FormScreen} from '../../../components/forms/FormScreen';
 import {TextField} from '../../../components/forms/TextField';
 import {ListRow} from '../../../components/ListRow';
 import {formatStandName} from '../../../components/map/standNames';
+import {useDeletion} from '../../../components/useDeletion';
 import type {LatLng} from '../../../domain/geo/coordinates';
 import {getBoundingBox} from '../../../domain/geo/measurements';
 import type {Stand} from '../../../domain/grounds/ground';
 import {createStand, hasStandNamed} from '../../../domain/grounds/stands';
 import {useNavigation} from '../../../helpers/navigation';
-import {useDialogs} from '../../../helpers/useDialogs';
-import {commonMessages} from '../../../i18n/commonMessages';
 import {pinPickerScreen} from '../../map/screens';
 import type {GeometryEditorProps} from '../GeometryCard';
 import {MapThumbnail} from '../MapThumbnail';
@@ -37,7 +36,6 @@ export function StandEdit({
 }: Props): ReactElement {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
   const [position, setPosition] = useState<LatLng>(stand);
   const form = useFormik({
     initialValues: {name: stand.name},
@@ -54,20 +52,19 @@ export function StandEdit({
   );
   const isNew = onDelete === undefined;
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+  const deletion = useDeletion<Stand>({
+    describe: target => ({
       title: formatMessage(messages.deleteTitle, {
-        name: formatStandName(stand.name),
+        name: formatStandName(target.name),
       }),
       message: formatMessage(standMessages.deleteMessage),
-      confirmLabel: formatMessage(commonMessages.delete),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    }),
+    async perform() {
       onDelete?.();
       await navigation.close();
-    }
-  }
+    },
+    errorTitle: formatMessage(standMessages.deleteFailed),
+  });
 
   return (
     <FormScreen
@@ -115,7 +112,7 @@ export function StandEdit({
           variant="destructive"
           icon="delete"
           label={formatMessage(standMessages.delete)}
-          onPress={confirmDeletion}
+          onPress={() => deletion.run(stand)}
         />
       )}
     </FormScreen>
