@@ -24,9 +24,10 @@ describe('mustKeepBoth', () => {
 
 describe('findRenewal', () => {
   const current = buildDocument({expiryDate: '2027-01-31'});
+  const nextTerm = {issueDate: '2027-02-01', expiryDate: '2028-01-31'};
 
-  it('finds the same document with a later expiry date', () => {
-    const renewal = buildDocument({id: 'renewal', expiryDate: '2028-01-31'});
+  it('finds the next term of the same document', () => {
+    const renewal = buildDocument({id: 'renewal', ...nextTerm});
 
     expect(findRenewal(current, [current, renewal])?.id).toBe('renewal');
   });
@@ -36,9 +37,10 @@ describe('findRenewal', () => {
     {region: 'ES-EX'},
     {title: 'Caza menor'},
     {holderName: 'Lucía Ejemplo Ruiz'},
+    {issueDate: '2026-06-01'},
     {expiryDate: null},
   ])('ignores a document with %j', difference => {
-    const other = buildDocument({expiryDate: '2028-01-31', ...difference});
+    const other = buildDocument({...nextTerm, ...difference});
 
     expect(findRenewal(current, [current, other])).toBeUndefined();
   });

@@ -25,6 +25,7 @@ test('first document', async ({openApp, captureScreen}) => {
   await app.screen.getByLabel('Notas').scrollIntoViewIfNeeded();
   await captureScreen('documents-form-end');
   await pressButtons(app, 'Anverso: ver o cambiar');
+  await expect(getButton(app, 'Girar')).toBeVisible();
   await captureScreen('documents-photo-menu');
   await app.pressBack();
   await app.updateSettings({storageFault: 'diskFull'});
@@ -36,8 +37,10 @@ test('first document', async ({openApp, captureScreen}) => {
 test('list and detail', async ({openApp, captureScreen}) => {
   const app = await openApp({sampleData: Object.values(DOCUMENTS)});
   await pressButtons(app, 'Por caducar: 1');
+  await expect(getButton(app, /Quedan 12 días/)).toBeVisible();
   await captureScreen('documents-by-status');
   await pressButtons(app, /^Seguro de caza/);
+  await expect(getButton(app, 'Renovar')).toBeVisible();
   await captureScreen('documents-detail-expiring');
   await app.pressBack();
   await app.pressBack();
@@ -65,11 +68,13 @@ test('long text and missing parts', async ({openApp, captureScreen}) => {
   const guide = {...DOCUMENTS.weaponGuide, title: LONG_NAME, photoCount: 0};
   const app = await openApp({sampleData: [idCard, guide]});
   await pressButtons(app, /^Caducados: 0/);
+  await expect(app.screen.getByText('Ninguno caducado')).toBeVisible();
   await captureScreen('documents-by-status-empty');
   await pressButtons(app, 'Ver todos los documentos');
   await expect(getButton(app, /No caduca/)).toBeVisible();
   await captureScreen('documents-list-long');
   await pressButtons(app, /No caduca/);
+  await expect(getButton(app, 'Editar')).toBeVisible();
   await captureScreen('documents-detail-no-photos');
   await app.pressBack();
   await app.evaluate(async ({services}) => {
@@ -79,6 +84,7 @@ test('long text and missing parts', async ({openApp, captureScreen}) => {
   await pressButtons(app, /En vigor/);
   await captureScreen('documents-detail-lost-photos');
   await pressButtons(app, 'Editar');
+  await expect(getButton(app, 'Guardar')).toBeVisible();
   await captureScreen('documents-form-id-warning');
   await app.evaluate(
     ({services}, id) => services.notifications.pressNotification(id),
@@ -95,6 +101,7 @@ test('early renewal at the limit', async ({openApp, captureScreen}) => {
   });
   await pressButtons(app, /^Seguro de caza/, 'Renovar');
   await pressButtons(app, 'Escribir los datos a mano');
+  await expect(getButton(app, 'Guardar')).toBeVisible();
   await captureScreen('documents-renewal-form');
   await pickDate(app, 'Expedición', '2027-01-23');
   await pickDate(app, 'Caducidad', '2028-01-22');

@@ -69,6 +69,7 @@ test('file import', async ({browser, openApp, captureScreen}) => {
   await captureScreen('scan-pdf-pages');
   await pressButtons(app, 'Usar 2 páginas');
   await expect(getButton(app, 'Guardar')).toBeVisible({timeout: 60_000});
+  await expect(app.screen.locator('img')).toHaveCount(2);
   await captureScreen('scan-pdf-form');
 });
 
@@ -85,4 +86,13 @@ test('library import', async ({openApp, captureScreen}) => {
   ]);
   await expect(app.screen.getByText('Preparando las fotos')).toBeVisible();
   await captureScreen('scan-importing');
+});
+
+test('day report camera', async ({openApp, captureScreen}) => {
+  const app = await openApp({sampleData: true, cameraSubject: 'landscape'});
+  await app.selectTab('Cacerías');
+  await pressButtons(app, /Batida Los Quejigos/, 'Escribir parte');
+  await pressButtons(app, 'Añadir fotos', 'Hacer una foto', 'Hacer la foto');
+  await expect(getButton(app, 'Listo')).toBeVisible();
+  await captureScreen('scan-photo-camera');
 });

@@ -1,11 +1,9 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {Screen} from '../../components/Screen';
+import {useDeletion} from '../../components/useDeletion';
 import type {Document} from '../../domain/documents/document';
 import {useNavigation} from '../../helpers/navigation';
-import {useAction} from '../../helpers/useAction';
-import {useDialogs} from '../../helpers/useDialogs';
-import {commonMessages} from '../../i18n/commonMessages';
 import {selectDocument} from '../../store/documents';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {deleteRecord} from '../../store/records';
@@ -22,23 +20,21 @@ export function DocumentDetail({documentId}: Props): ReactElement {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
   const document = useAppSelector(state => selectDocument(state, documentId));
 
-  const deletion = useAction(async (target: Document) => {
-    const isConfirmed = await dialogs.confirm({
+  const deletion = useDeletion<Document>({
+    describe: target => ({
       title: formatMessage(messages.deleteTitle, {
         name: getDocumentName(target),
       }),
       message: formatMessage(messages.deleteMessage),
-      confirmLabel: formatMessage(commonMessages.delete),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    }),
+    async perform(target) {
       await dispatch(deleteRecord(target));
       await navigation.close();
-    }
-  }, formatMessage(messages.deleteFailed));
+    },
+    errorTitle: formatMessage(messages.deleteFailed),
+  });
 
   if (!document) {
     // After the user's own deletion, the screen is already closing.

@@ -1,3 +1,4 @@
+import {within} from '@testing-library/react-native';
 import {buildDocument} from '../../test/support/builders';
 import {renderApp} from '../../test/support/renderApp';
 import {documentsByStatusScreen} from './screens';
@@ -23,18 +24,18 @@ it('groups the documents by type', async () => {
 });
 
 it.each([
-  [{expiryDate: '2031-06-01'}, 'Quedan 4 años En vigor'],
-  [{expiryDate: '2027-02-15'}, 'Quedan 31 días En vigor'],
-  [{expiryDate: '2027-02-14'}, 'Quedan 30 días Por caducar'],
-  [{expiryDate: '2027-01-15'}, 'Caduca hoy Por caducar'],
-  [{expiryDate: '2027-01-14'}, 'Caducó ayer Caducado'],
-  [{expiryDate: null}, 'Nº CM-000123 No caduca'],
-  [{issueDate: '2027-02-01'}, 'Empieza el 1 de febrero Próximo'],
-])('describes a document with %j as "%s"', async (fields, expected) => {
-  const app = await renderList(buildDocument({title: 'Muestra', ...fields}));
+  [{expiryDate: '2031-06-01'}, 'Quedan 4 años', 'En vigor'],
+  [{expiryDate: '2027-02-15'}, 'Quedan 31 días', 'En vigor'],
+  [{expiryDate: '2027-02-14'}, 'Quedan 30 días', 'Por caducar'],
+  [{expiryDate: '2027-01-15'}, 'Caduca hoy', 'Por caducar'],
+  [{expiryDate: '2027-01-14'}, 'Caducó ayer', 'Caducado'],
+  [{expiryDate: null}, 'Nº CM-000123', 'No caduca'],
+  [{issueDate: '2027-02-01'}, 'Empieza el 1 de febrero', 'Próximo'],
+])('describes %j as "%s" and "%s"', async (fields, detail, status) => {
+  const app = await renderList(buildDocument(fields));
 
-  const name = new RegExp(`^Muestra.*${expected.replaceAll(' ', '.*')}$`);
-  expect(app.getByRole('button', {name})).toBeOnTheScreen();
+  const row = within(app.getByRole('button', {name: detail}));
+  expect(row.getByText(status)).toBeOnTheScreen();
 });
 
 it('lists only the documents of the chosen status', async () => {

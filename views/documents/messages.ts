@@ -63,7 +63,7 @@ export const messages = createMessages('documents', {
   newTitle: 'Nuevo documento',
   editTitle: 'Editar documento',
   recognizing: 'Leyendo el documento',
-  recognizingDetail: 'Se lee en tu móvil: la foto no sale de él.',
+  recognizingDetail: 'Se lee en tu móvil, sin enviarlo.',
   skipRecognition: 'Omitir y escribir a mano',
   recognitionFound:
     'Hemos leído estos datos de la foto. Compruébalos antes de guardar.',

@@ -28,7 +28,13 @@ export function EdgeGuide({viewSize, shape, hint}: Props): ReactElement {
   const hintPlacement =
     shape === 'card'
       ? {top: bottom + HINT_GAP}
-      : [styles.innerHint, {bottom: viewSize.height - bottom + HINT_GAP}];
+      : [
+          styles.innerHint,
+          {
+            maxWidth: guide.width - 2 * HINT_GAP,
+            bottom: viewSize.height - bottom + HINT_GAP,
+          },
+        ];
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <OutsideScrim size={viewSize} opening={guide} />

@@ -139,6 +139,7 @@ describe('a PDF of several pages', () => {
 
 it('says that the disk is too full to copy a file', async () => {
   const app = await renderApp();
+  await app.pressTab('Documentos');
   app.services.storageFaults.isDiskFull = true;
 
   await importFile(buildPdf(1), app);

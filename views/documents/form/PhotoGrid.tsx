@@ -8,7 +8,7 @@ import {MAX_DOCUMENT_PHOTOS} from '../../../domain/documents/formValues';
 import type {JpegImage, PhotoDraft} from '../../../domain/photos/photo';
 import {useNavigation} from '../../../helpers/navigation';
 import {createUseStyles} from '../../../helpers/styles';
-import {FIELD_RADIUS} from '../../../helpers/theme';
+import {FIELD_RADIUS, MIN_TOUCH_SIZE} from '../../../helpers/theme';
 import {photoScanScreen} from '../../scan/screens';
 import {messages} from '../messages';
 import {PhotoTile} from './PhotoTile';
@@ -50,6 +50,7 @@ export function PhotoGrid({
   }
 
   const addLabel = formatMessage(messages.addPhoto, {count: photos.length});
+  const isAddAlone = photos.length % 2 === 0;
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
@@ -67,7 +68,7 @@ export function PhotoGrid({
           <Touchable
             aria-label={addLabel}
             onPress={addPhotos}
-            style={styles.addButton}>
+            style={[styles.addButton, isAddAlone && styles.wideAddButton]}>
             <Icon name="camera" color="primary" />
             <AppText variant="detailStrong" color="primary" isCentered>
               {addLabel}
@@ -82,7 +83,6 @@ export function PhotoGrid({
 const useStyles = createUseStyles(({colors}) => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2},
   cell: {width: '50%', padding: GAP / 2},
-  // Alone in its row, the button is wide and low.
   addCell: {flexGrow: 1},
   addButton: {
     flexGrow: 1,
@@ -95,4 +95,5 @@ const useStyles = createUseStyles(({colors}) => ({
     borderStyle: 'dashed',
     borderColor: colors.controlBorder,
   },
+  wideAddButton: {minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', gap: 8},
 }));

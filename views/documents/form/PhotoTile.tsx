@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {ActivityIndicator, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
-import {usePhotoSource} from '../../../components/photos/usePhotoSource';
 import {menuSheet, photoViewerScreen} from '../../../components/screens';
 import type {MenuItem} from '../../../components/sheets/MenuSheet';
 import {Touchable} from '../../../components/Touchable';
@@ -13,6 +12,7 @@ import {FIELD_RADIUS} from '../../../helpers/theme';
 import {useAction} from '../../../helpers/useAction';
 import {getDocumentPhotoName} from '../../../i18n/documents';
 import {useAppDispatch} from '../../../store/hooks';
+import {readPhotoBytes} from '../../../store/photos';
 import {cropPhoto, rotatePhoto} from '../../../store/scanImages';
 import {messages as scanMessages} from '../../scan/messages';
 import {photoCropScreen, photoScanScreen} from '../../scan/screens';
@@ -40,7 +40,6 @@ export function PhotoTile({
   const navigation = useNavigation();
   const photo = photos[index];
   const photoName = getDocumentPhotoName(index);
-  const {status} = usePhotoSource(photo, 'thumbnail');
   const rotation = useAction(
     async () => onReplace(await dispatch(rotatePhoto(photo))),
     formatMessage(scanMessages.editFailed),
@@ -69,9 +68,7 @@ export function PhotoTile({
         }),
     },
   ];
-  const isMissing = status !== 'ready' && status !== 'loading';
-  const items: MenuItem[] = [
-    ...(isMissing ? [] : imageItems),
+  const replacementItems: MenuItem[] = [
     {
       icon: 'camera',
       label: formatMessage(messages.replacePhoto),
@@ -90,11 +87,20 @@ export function PhotoTile({
     },
   ];
 
+  /** A pending or lost photo can only be replaced or removed. */
+  async function openMenu(): Promise<void> {
+    const items = await dispatch(readPhotoBytes(photo)).then(
+      () => [...imageItems, ...replacementItems],
+      () => replacementItems,
+    );
+    await navigation.open(menuSheet, {title: photoName, items});
+  }
+
   return (
     <Touchable
       aria-label={formatMessage(messages.photoOptions, {photoName})}
       disabled={rotation.isRunning}
-      onPress={() => navigation.open(menuSheet, {title: photoName, items})}>
+      onPress={openMenu}>
       <DocumentThumbnail photo={photo} style={styles.photo} />
       <View style={styles.editMark}>
         {rotation.isRunning ? (
@@ -111,8 +117,8 @@ const useStyles = createUseStyles(({colors}) => ({
   photo: {width: '100%', borderRadius: FIELD_RADIUS},
   editMark: {
     position: 'absolute',
-    right: 6,
-    bottom: 6,
+    top: 4,
+    right: 4,
     width: 30,
     height: 30,
     alignItems: 'center',

@@ -1,17 +1,11 @@
-import {object, string, type StringSchema} from 'yup';
+import {object, string} from 'yup';
+import {createTextSchema} from '../../../components/forms/createTextSchema';
 import {
   type DocumentFormValues,
   MAX_TEXT_LENGTHS,
 } from '../../../domain/documents/formValues';
-import {commonMessages} from '../../../i18n/commonMessages';
 import {intl} from '../../../i18n/intl';
 import {messages} from '../messages';
-
-function createTextSchema(max: number): StringSchema {
-  return string()
-    .trim()
-    .max(max, intl.formatMessage(commonMessages.tooLong, {max}));
-}
 
 const requiredExpirySchema = string()
   .required(intl.formatMessage(messages.expiryRequired))
