@@ -1,9 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStatusBarStyle} from '../helpers/navigation';
 import {createUseStyles, useTheme} from '../helpers/styles';
 import {SCREEN_MARGIN} from '../helpers/theme';
+import {KeyboardAvoidingArea} from './KeyboardAvoidingArea';
 
 interface Props {
   header?: ReactNode;
@@ -27,9 +28,7 @@ export function Screen({
 
   const scrollPadding = {paddingBottom: 24 + (footer ? 0 : insets.bottom)};
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, {paddingTop: insets.top}]}>
+    <KeyboardAvoidingArea style={[styles.screen, {paddingTop: insets.top}]}>
       {header}
       {isScrollable ? (
         <ScrollView
@@ -46,7 +45,7 @@ export function Screen({
           {footer}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 }
 

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
-import {KeyboardAvoidingView, Pressable, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   useBackHandler,
@@ -12,6 +12,7 @@ import {SCREEN_MARGIN} from '../../helpers/theme';
 import {commonMessages} from '../../i18n/commonMessages';
 import {AppText} from '../AppText';
 import {IconButton} from '../IconButton';
+import {KeyboardAvoidingArea} from '../KeyboardAvoidingArea';
 
 interface Props {
   title: string;
@@ -29,7 +30,7 @@ export function Sheet({title, children}: Props): ReactElement {
   useBackHandler(navigation.close);
   useStatusBarStyle('light');
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <KeyboardAvoidingArea style={styles.scrim}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -51,7 +52,7 @@ export function Sheet({title, children}: Props): ReactElement {
         </View>
         {children}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 }
 
