@@ -1,4 +1,5 @@
 import {act} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {renderNavigation} from '../../test/support/renderNavigation';
 import {createNavigationService} from './createNavigationService';
@@ -53,6 +54,15 @@ describe.each(['push', 'modal', 'sheet', 'overlay'])('%s', presentation => {
       ([{componentName}]) => componentName === 'First',
     );
     expect(props.params).toBe(params);
+  });
+
+  it('dismisses the keyboard', async () => {
+    const {openScreen} = await renderTabs();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await openScreen('First', presentation);
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('opens once on a double tap', async () => {

@@ -1,4 +1,4 @@
-import {BackHandler} from 'react-native';
+import {BackHandler, Keyboard} from 'react-native';
 import {Navigation, type Layout} from 'react-native-navigation';
 import type {NavigationService, Route} from '../../services/navigation';
 import {applyColors} from './applyColors';
@@ -80,6 +80,8 @@ export function createNavigationService(): NavigationService {
   }
 
   async function showScreen(openerId: string, route: Route): Promise<void> {
+    // A field under a sheet or the lock would keep its focus and its keyboard.
+    Keyboard.dismiss();
     const screen = createScreenEntry(route);
     if (route.presentation === 'overlay') {
       const overlayIds = [...state.overlayIds, screen.id];
