@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import Biometrics from 'react-native-biometrics';
 import {biometrics} from './biometrics';
 
@@ -10,6 +10,10 @@ jest.mock('react-native-biometrics', () =>
 );
 
 const [authenticator] = jest.mocked(Biometrics).mock.instances;
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
 
 it('allows the passcode as a fallback', () => {
   expect(Biometrics).toHaveBeenCalledWith({allowDeviceCredentials: true});
@@ -39,6 +43,13 @@ it.each([true, false])('resolves the success value %s', async success => {
 
 it('resolves false after a lockout', async () => {
   authenticator.simplePrompt.mockRejectedValue(new Error('Too many attempts'));
+
+  expect(await biometrics.authenticate('Desbloquear')).toBe(false);
+});
+
+it('resolves false in the background, where a prompt never settles', async () => {
+  AppState.currentState = 'background';
+  authenticator.simplePrompt.mockReturnValue(new Promise(() => {}));
 
   expect(await biometrics.authenticate('Desbloquear')).toBe(false);
 });

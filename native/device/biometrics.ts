@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import Biometrics from 'react-native-biometrics';
 import type {BiometricsService} from '../../services/device';
 
@@ -16,12 +16,17 @@ export const biometrics: BiometricsService = {
     return available ? 'available' : 'noPasscode';
   },
 
-  // A lockout, or a cancellation by the system, rejects.
-  authenticate: promptMessage =>
-    authenticator
+  async authenticate(promptMessage) {
+    // Android ignores a prompt from a stopped activity, and never settles it.
+    if (AppState.currentState === 'background') {
+      return false;
+    }
+    // A lockout, or a cancellation by the system, rejects.
+    return authenticator
       .simplePrompt({promptMessage, fallbackPromptMessage: 'Usar el código'})
       .then(
         result => result.success,
         () => false,
-      ),
+      );
+  },
 };
