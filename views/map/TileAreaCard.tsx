@@ -4,10 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
+import {useDeletion} from '../../components/useDeletion';
 import {toCalendarDate} from '../../domain/calendarDate';
-import {useAction} from '../../helpers/useAction';
-import {useDialogs} from '../../helpers/useDialogs';
-import {commonMessages} from '../../i18n/commonMessages';
 import {formatLongDate} from '../../i18n/dates';
 import {formatByteSize, joinDetails} from '../../i18n/text';
 import {selectGround} from '../../store/grounds';
@@ -25,7 +23,6 @@ import {UnfinishedArea} from './UnfinishedArea';
 export function TileAreaCard({groundId}: {groundId: string}): ReactElement {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
-  const dialogs = useDialogs();
   const today = useAppSelector(selectToday);
   const readyArea = useAppSelector(state => selectReadyArea(state, groundId));
   const unfinishedArea = useAppSelector(state =>
@@ -38,17 +35,15 @@ export function TileAreaCard({groundId}: {groundId: string}): ReactElement {
     (readyArea?.sizeBytes ?? 0) + (unfinishedArea?.sizeBytes ?? 0);
   const size = formatByteSize(sizeBytes);
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await dialogs.confirm({
+  const deletion = useDeletion<void>({
+    describe: () => ({
       title: formatMessage(messages.deleteTitle, {name}),
       message: formatMessage(messages.deleteMessage, {size}),
-      confirmLabel: formatMessage(commonMessages.delete),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await dispatch(deleteTileAreas(area => area.groundId === groundId));
-    }
-  }, formatMessage(messages.deleteFailed));
+    }),
+    perform: () =>
+      dispatch(deleteTileAreas(area => area.groundId === groundId)),
+    errorTitle: formatMessage(messages.deleteFailed),
+  });
 
   return (
     <Card>
