@@ -1,5 +1,5 @@
 import type {AppStateService, AppStateStatus} from '../../services/device';
-import {createEmitter} from './emitter';
+import {createEmitter} from '../../services/emitter';
 
 export interface FakeAppStateService extends AppStateService {
   setStatus(status: AppStateStatus): void;

@@ -9,7 +9,7 @@ import {
 import type {BillingService, Product} from '../../services/billing';
 import type {Clock} from '../../services/device';
 import type {Unsubscribe} from '../../services/subscription';
-import {createEmitter} from './emitter';
+import {createEmitter} from '../../services/emitter';
 
 const TRIAL_DAYS = 7;
 const PERIOD_MONTHS = {month: 1, year: 12};

@@ -1,6 +1,6 @@
 import type {ConfirmOptions, DialogService} from '../../services/dialogs';
 import type {Unsubscribe} from '../../services/subscription';
-import {createEmitter} from './emitter';
+import {createEmitter} from '../../services/emitter';
 
 /** An alert has no `cancelLabel`. */
 export type PendingDialog = Omit<ConfirmOptions, 'cancelLabel'> & {

@@ -19,7 +19,7 @@ export interface FakeFileSystem extends FileSystem {
   freeBytes: number;
 }
 
-export function createFakeFileStore(
+function createFakeFileStore(
   faults: StorageFaults = createStorageFaults(),
 ): FakeFileStore {
   const entries = new Map<string, Uint8Array>();

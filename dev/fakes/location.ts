@@ -1,5 +1,5 @@
 import type {LocationService, Position} from '../../services/location';
-import {createEmitter} from './emitter';
+import {createEmitter} from '../../services/emitter';
 import {createFakePermission, type FakePermission} from './permission';
 
 export interface FakeLocationService extends LocationService {

@@ -1,5 +1,5 @@
 import type {NetworkService} from '../../services/device';
-import {createEmitter} from './emitter';
+import {createEmitter} from '../../services/emitter';
 
 export interface FakeNetworkService extends NetworkService {
   readonly isAirplaneMode: boolean;

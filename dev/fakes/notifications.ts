@@ -4,7 +4,7 @@ import type {
   NotificationService,
 } from '../../services/notifications';
 import type {Unsubscribe} from '../../services/subscription';
-import {createEmitter} from './emitter';
+import {createEmitter} from '../../services/emitter';
 import {createFakePermission, type FakePermission} from './permission';
 
 export interface FakeNotificationService extends NotificationService {

@@ -1,6 +1,6 @@
 import type {RenderedApp} from './renderApp';
 
-export const PASSPHRASE = 'el jabalí cruza la traviesa';
+const PASSPHRASE = 'el jabalí cruza la traviesa';
 
 /** Key derivation and the real server take longer than a render. */
 export const SYNC_WAIT = {timeout: 60_000};

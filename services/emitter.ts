@@ -1,6 +1,6 @@
-import type {Unsubscribe} from '../../services/subscription';
+import type {Unsubscribe} from './subscription';
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   addListener(listener: (value: Value) => void): Unsubscribe;
   emit(value: Value): void;
   hasListeners(): boolean;
