@@ -43,6 +43,7 @@ const GLOBALS_MISSING_IN_HERMES = [
 function getRestrictedImports(layer) {
   const directories = [
     ...LAYERS.slice(0, LAYERS.indexOf(layer)),
+    'bench',
     'dev',
     'test',
     'server',

@@ -3,7 +3,7 @@ import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
 
 const MAX_BUNDLE_BYTES = 5_000_000;
-const FORBIDDEN_DIRECTORIES = ['dev', 'test'];
+const FORBIDDEN_DIRECTORIES = ['bench', 'dev', 'test'];
 const PLATFORMS = ['ios', 'android'];
 
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {

@@ -1,7 +1,13 @@
 import {type FormikContextType, FormikProvider} from 'formik';
-import {type ReactElement, type ReactNode, useRef, useState} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {useIntl} from 'react-intl';
-import {Keyboard} from 'react-native';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import {commonMessages} from '../../i18n/commonMessages';
 import {describeError} from '../../i18n/errors';
 import {AppText} from '../AppText';
@@ -55,6 +61,18 @@ export function FormScreen<Values>({
     }
   }
 
+  const invalidMessage =
+    form.submitCount > 0 && !form.isValid
+      ? formatMessage(messages.invalidForm)
+      : null;
+  const failure = saveError ?? submitError ?? invalidMessage;
+  // Live regions exist only on Android.
+  useEffect(() => {
+    if (failure) {
+      AccessibilityInfo.announceForAccessibility(failure);
+    }
+  }, [failure]);
+
   const footer = (
     <>
       {saveError && (
@@ -65,9 +83,9 @@ export function FormScreen<Values>({
         />
       )}
       {submitError && <Banner tone="error" message={submitError} />}
-      {form.submitCount > 0 && !form.isValid && (
+      {invalidMessage && (
         <AppText role="alert" variant="detailStrong" color="error" isCentered>
-          {formatMessage(messages.invalidForm)}
+          {invalidMessage}
         </AppText>
       )}
       <Button

@@ -9,8 +9,9 @@ const UP_TO_DATE = {
 
 function setSyncState(app, changes) {
   return app.evaluate(
-    ({store}, payload) =>
-      void store.dispatch({type: 'account/setSyncState', payload}),
+    ({store}, payload) => {
+      store.dispatch({type: 'account/setSyncState', payload});
+    },
     {...INITIAL_SYNC_STATE, ...changes},
   );
 }

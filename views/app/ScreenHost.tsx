@@ -2,8 +2,10 @@ import {type ReactElement, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsScreenVisible} from '../../helpers/navigation';
 import type {ScreenDefinition} from '../../helpers/screenDefinition';
+import {useIsAppActive} from '../../helpers/useIsAppActive';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsLocked} from '../../store/lock';
+import {selectIsAppLockEnabled} from '../../store/settings';
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 
 interface Props {
@@ -29,9 +31,14 @@ function DeferredScreen({screen}: Pick<Props, 'screen'>): ReactElement | null {
 }
 
 export function ScreenHost({screen, params}: Props): ReactElement {
-  // The lock overlay takes a moment to appear, and screen readers reach under it.
+  const isLocked = useAppSelector(selectIsLocked);
+  const isAppLockEnabled = useAppSelector(selectIsAppLockEnabled);
+  const isAppActive = useIsAppActive();
+  // The lock overlay appears a few frames after the app returns, and screen
+  // readers reach under it.
   const isHidden =
-    useAppSelector(selectIsLocked) && screen.presentation !== 'overlay';
+    screen.presentation !== 'overlay' &&
+    (isLocked || (isAppLockEnabled && !isAppActive));
   return (
     <View
       aria-hidden={isHidden}

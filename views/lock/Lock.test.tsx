@@ -59,6 +59,16 @@ describe('after the background', () => {
     expect(app.getScreenName()).toBe(expectedScreen);
   });
 
+  it('hides the screens before it is known whether the app will lock', async () => {
+    const app = await launchWithLock();
+
+    await app.run(() => app.services.appState.setStatus('background'));
+
+    expect(
+      app.getByText('Inspección', {includeHiddenElements: true}),
+    ).not.toBeVisible();
+  });
+
   it('does not lock again when a slow passcode prompt backgrounded the app', async () => {
     const app = await launchWithLock({outcome: 'failure'});
     const {appState, biometrics, clock} = app.services;
