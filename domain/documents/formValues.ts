@@ -1,8 +1,7 @@
 import type {CalendarDate} from '../calendarDate';
-import type {ParsedDocument} from '../ocr/parseDocumentPages';
 import type {PhotoDraft} from '../photos/photo';
 import type {Draft} from '../records';
-import {type DocumentRegion, INTERREGIONAL} from '../regions';
+import type {DocumentRegion} from '../regions';
 import type {Document, DocumentType} from './document';
 
 export const MAX_DOCUMENT_PHOTOS = 6;
@@ -15,37 +14,30 @@ export const MAX_TEXT_LENGTHS = {
   notes: 2000,
 };
 
-const PERMANENT_TYPES: (DocumentType | null)[] = ['weaponGuide', 'hunterExam'];
-
-const RECOGNIZED_FIELDS = [
-  'type',
-  'holderName',
-  'number',
-  'authority',
-  'issueDate',
-  'expiryDate',
-  'region',
-] as const;
-
-export type RecognizedField = (typeof RECOGNIZED_FIELDS)[number];
-
-interface FormFields {
+/** The fields that the app may fill in. */
+export interface SuggestibleFields {
   type: DocumentType | null;
-  title: string;
   holderName: string;
   number: string;
   authority: string;
   issueDate: CalendarDate | null;
-  /** Null means unknown. Only `isPermanent` saves a document without it. */
+  /** Null means unknown. Only a permanent document is saved without it. */
   expiryDate: CalendarDate | null;
-  isPermanent: boolean;
   region: DocumentRegion | null;
-  notes: string;
 }
 
-export interface DocumentFormValues extends FormFields {
+export interface Suggestions extends Partial<SuggestibleFields> {
+  /** The photo says that the document never expires. */
+  isPermanent?: boolean;
+}
+
+export interface DocumentFormValues extends SuggestibleFields {
+  title: string;
+  notes: string;
+  /** The user's setting of "No caduca". Null leaves it to `isPermanent`. */
+  permanenceOverride: boolean | null;
   /** The values that the app filled in, rather than the user. */
-  suggestions: Partial<FormFields>;
+  suggestions: Suggestions;
 }
 
 export const EMPTY_FORM_VALUES: DocumentFormValues = {
@@ -56,22 +48,28 @@ export const EMPTY_FORM_VALUES: DocumentFormValues = {
   authority: '',
   issueDate: null,
   expiryDate: null,
-  isPermanent: false,
+  permanenceOverride: null,
   region: null,
   notes: '',
   suggestions: {},
 };
 
+function isPermanentType(type: DocumentType | null | undefined): boolean {
+  return type === 'weaponGuide' || type === 'hunterExam';
+}
+
 export function toFormValues(document: Document): DocumentFormValues {
+  const {type, expiryDate} = document;
   return {
-    type: document.type,
+    type,
     title: document.title,
     holderName: document.holderName,
     number: document.number,
     authority: document.authority,
     issueDate: document.issueDate,
-    expiryDate: document.expiryDate,
-    isPermanent: document.expiryDate === null,
+    expiryDate,
+    permanenceOverride:
+      expiryDate === null && !isPermanentType(type) ? true : null,
     region: document.region,
     notes: document.notes,
     suggestions: {},
@@ -80,12 +78,12 @@ export function toFormValues(document: Document): DocumentFormValues {
 
 /** Starts without dates, and marks the fields that a renewal may change. */
 export function toRenewalValues(document: Document): DocumentFormValues {
-  const {type, number, authority, region} = document;
+  const {number, authority, region} = document;
   return {
     ...toFormValues(document),
     issueDate: null,
     expiryDate: null,
-    isPermanent: PERMANENT_TYPES.includes(type),
+    permanenceOverride: null,
     suggestions: {number, authority, region},
   };
 }
@@ -93,70 +91,53 @@ export function toRenewalValues(document: Document): DocumentFormValues {
 /** True while the field holds a suggestion that the user has not changed. */
 export function needsReview(
   values: DocumentFormValues,
-  field: keyof FormFields,
+  field: keyof SuggestibleFields,
 ): boolean {
   return Boolean(values[field]) && values[field] === values.suggestions[field];
 }
 
-/** Also presets `isPermanent`, or withdraws the previous type's preset. */
-export function changeType(
-  values: DocumentFormValues,
-  type: DocumentType | null,
-): DocumentFormValues {
-  const isPermanentType = PERMANENT_TYPES.includes(type);
-  const isPermanent =
-    isPermanentType === PERMANENT_TYPES.includes(values.type)
-      ? values.isPermanent
-      : isPermanentType && values.expiryDate === null;
-  return {...values, type, isPermanent};
-}
-
-export function hasRecognizedFields(parsed: ParsedDocument): boolean {
-  return RECOGNIZED_FIELDS.some(field => parsed[field] !== null);
-}
-
-/** Fills the fields that are empty or still unreviewed, and marks them. */
-export function applyRecognizedFields(
-  values: DocumentFormValues,
-  parsed: ParsedDocument,
-  today: CalendarDate,
-): DocumentFormValues {
-  const {startDate, issueDate} = parsed;
-  const recognized = {
-    ...parsed,
-    // A document counts as valid from `issueDate`, so a future start replaces it.
-    issueDate: startDate && startDate > today ? startDate : issueDate,
-    region: parsed.isInterregional ? INTERREGIONAL : parsed.region,
-  };
-  const suggestions: Partial<FormFields> = Object.fromEntries(
-    RECOGNIZED_FIELDS.filter(
-      field =>
-        recognized[field] !== null &&
-        (!values[field] || needsReview(values, field)),
-    ).map(field => [field, recognized[field]]),
+/** True while "No caduca" is on only because the photo says so. */
+export function needsPermanenceReview({
+  type,
+  expiryDate,
+  permanenceOverride,
+  suggestions,
+}: DocumentFormValues): boolean {
+  const wasMisreadAsPermanentType =
+    isPermanentType(suggestions.type) && !isPermanentType(type);
+  return (
+    suggestions.isPermanent === true &&
+    permanenceOverride === null &&
+    expiryDate === null &&
+    !wasMisreadAsPermanentType
   );
-  if (suggestions.expiryDate) {
-    suggestions.isPermanent = false;
-  } else if (parsed.isPermanent && values.expiryDate === null) {
-    suggestions.isPermanent = true;
-  }
-  return {
-    ...changeType(values, suggestions.type ?? values.type),
-    ...suggestions,
-    suggestions: {...values.suggestions, ...suggestions},
-  };
 }
 
-/** Throws unless `values` has a type, and an expiry date or `isPermanent`. */
+/** The state of "No caduca": the user's setting, the photo's, or the type's preset. */
+export function isPermanent(values: DocumentFormValues): boolean {
+  const {type, expiryDate, permanenceOverride, suggestions} = values;
+  if (permanenceOverride !== null) {
+    return permanenceOverride;
+  }
+  if (!isPermanentType(type)) {
+    return needsPermanenceReview(values);
+  }
+  // A date that was read for another type would make a guía expire.
+  const isMisreadDate =
+    needsReview(values, 'expiryDate') && suggestions.type !== type;
+  return expiryDate === null || isMisreadDate;
+}
+
+/** Throws unless `values` has a type, and an expiry date or is permanent. */
 export function toDocumentDraft(
   id: string,
   values: DocumentFormValues,
   photos: PhotoDraft[],
 ): Draft<Document> {
-  const {type, expiryDate, isPermanent} = values;
-  if (type === null || (expiryDate === null && !isPermanent)) {
+  const {type, expiryDate} = values;
+  if (type === null || (expiryDate === null && !isPermanent(values))) {
     throw new Error(
-      `Incomplete values: type ${type}, expiryDate ${expiryDate}, isPermanent ${isPermanent}`,
+      `Incomplete values: type ${type}, expiryDate ${expiryDate}`,
     );
   }
   return {
@@ -168,7 +149,7 @@ export function toDocumentDraft(
     number: values.number.trim(),
     authority: values.authority.trim(),
     issueDate: values.issueDate,
-    expiryDate: isPermanent ? null : expiryDate,
+    expiryDate: isPermanent(values) ? null : expiryDate,
     region: values.region,
     notes: values.notes.trim(),
     photos,

@@ -35,3 +35,14 @@ it.each([
 
   expect(urgentDocument?.expiryDate).toBe(expectedDate);
 });
+
+it('passes over a document whose renewal is saved', () => {
+  const documents = [
+    buildDocument({expiryDate: '2027-02-01'}),
+    buildDocument({issueDate: '2027-02-02', expiryDate: '2028-02-01'}),
+  ];
+
+  expect(getMostUrgentDocument(documents, TODAY)?.expiryDate).toBe(
+    '2028-02-01',
+  );
+});

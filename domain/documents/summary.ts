@@ -1,5 +1,6 @@
 import type {CalendarDate} from '../calendarDate';
 import type {Document} from './document';
+import {findRenewal} from './renewal';
 import {type DocumentStatus, getDocumentStatus} from './status';
 
 /** The statuses that Home counts. A document with no expiry counts as valid. */
@@ -18,14 +19,18 @@ export function filterByStatusGroup(
 
 /**
  * The document that needs attention first: the next to expire within 30 days,
- * or else the last one that expired, or else the next to expire.
+ * or else the last one that expired, or else the next to expire. One whose
+ * renewal is already saved needs none.
  */
 export function getMostUrgentDocument(
   documents: Document[],
   today: CalendarDate,
 ): Document | undefined {
   const datedDocuments = documents
-    .filter(document => document.expiryDate !== null)
+    .filter(
+      document =>
+        document.expiryDate !== null && !findRenewal(document, documents),
+    )
     .sort((first, second) =>
       String(first.expiryDate).localeCompare(String(second.expiryDate)),
     );

@@ -89,6 +89,7 @@ export const messages = createMessages('documents', {
   scanRenewal: 'Escanear el nuevo',
   renewalSaved: 'Ya tienes guardado el nuevo',
   renewalSavedDetail: 'Caduca el {date}. Toca para verlo.',
+  startRequired: 'Elige el día que empieza el nuevo.',
   expiryNotExtended: 'No es posterior a la del documento anterior.',
   replaceTitle: '¿Sustituir el documento anterior?',
   replaceMessage:

@@ -99,27 +99,45 @@ describe('a renewal that starts in the future', () => {
     expect(app.getByText('Ya tienes guardado el nuevo')).toBeVisible();
   });
 
+  it('is not saved at the free limit', async () => {
+    const app = await scanRenewal(FUTURE_LINES, {isAtLimit: true});
+
+    await app.press('Renovar más tarde');
+
+    expect(getPolicyExpiryDates(app)).toEqual(['2027-01-31']);
+  });
+
   it.each([
     ['Ver planes', 'Paywall'],
     ['Renovar más tarde', 'DocumentDetail'],
     ['Cerrar', 'DocumentEdit'],
-  ])(
-    'at the free limit saves nothing, and "%s" leads to %s',
-    async (choice, expectedScreen) => {
-      const app = await scanRenewal(FUTURE_LINES, {isAtLimit: true});
+  ])('at the free limit, "%s" leads to %s', async (choice, expectedScreen) => {
+    const app = await scanRenewal(FUTURE_LINES, {isAtLimit: true});
 
-      await app.press(choice);
+    await app.press(choice);
 
-      expect(app.getScreenName()).toBe(expectedScreen);
-      expect(getPolicyExpiryDates(app)).toEqual(['2027-01-31']);
-    },
-  );
+    expect(app.getScreenName()).toBe(expectedScreen);
+  });
 });
 
 it('asks for the expiry date when none was read', async () => {
   const app = await scanRenewal(['Nº de póliza: RC-000002']);
 
   expect(app.getByText('Elige la fecha o marca «No caduca».')).toBeVisible();
+});
+
+it('asks for an unread start date before replacing a valid document', async () => {
+  const app = await scanRenewal(['Fecha de vencimiento: 31/01/2028']);
+
+  expect(app.getByText('Elige el día que empieza el nuevo.')).toBeVisible();
+});
+
+it('keeps the previous number when none was read', async () => {
+  const app = await scanRenewal(STARTED_LINES.slice(1));
+
+  await app.answerDialog('Sustituir');
+
+  expect(getDocuments(app)).toMatchObject([{number: 'RC-000001'}]);
 });
 
 it('warns when the old document is scanned again', async () => {

@@ -10,10 +10,11 @@ import {SwitchRow} from '../../../components/SwitchRow';
 import type {CalendarDate} from '../../../domain/calendarDate';
 import {DOCUMENT_TYPES} from '../../../domain/documents/document';
 import {
-  changeType,
   type DocumentFormValues,
+  isPermanent,
+  needsPermanenceReview,
   needsReview,
-  type RecognizedField,
+  type SuggestibleFields,
 } from '../../../domain/documents/formValues';
 import {hasValidCheckLetter} from '../../../domain/documents/idNumber';
 import {INTERREGIONAL, REGION_CODES} from '../../../domain/regions';
@@ -39,12 +40,12 @@ interface Props {
 
 export function DocumentFields({previousExpiryDate}: Props): ReactElement {
   const {formatMessage} = useIntl();
-  const {values, touched, setValues, setFieldValue} =
+  const {values, touched, setFieldValue} =
     useFormikContext<DocumentFormValues>();
-  const {type, number, expiryDate, isPermanent} = values;
+  const {type, number, expiryDate} = values;
 
   const getFieldProps = (
-    name: RecognizedField,
+    name: keyof SuggestibleFields,
   ): {name: string; label: string; needsReview: boolean} => ({
     name,
     label: formatMessage(messages[name]),
@@ -64,11 +65,7 @@ export function DocumentFields({previousExpiryDate}: Props): ReactElement {
 
   return (
     <>
-      <SelectField
-        {...getFieldProps('type')}
-        options={TYPE_OPTIONS}
-        onChange={newType => setValues(changeType(values, newType))}
-      />
+      <SelectField {...getFieldProps('type')} options={TYPE_OPTIONS} />
       <TextField
         {...getFieldProps('holderName')}
         autoCapitalize="words"
@@ -82,7 +79,7 @@ export function DocumentFields({previousExpiryDate}: Props): ReactElement {
       />
       <FieldRow>
         <DateField {...getFieldProps('issueDate')} isClearable />
-        {!isPermanent && (
+        {!isPermanent(values) && (
           <DateField {...getFieldProps('expiryDate')} warning={expiryWarning} />
         )}
       </FieldRow>
@@ -90,12 +87,12 @@ export function DocumentFields({previousExpiryDate}: Props): ReactElement {
         <SwitchRow
           title={formatMessage(messages.noExpiry)}
           subtitle={
-            needsReview(values, 'isPermanent')
+            needsPermanenceReview(values)
               ? formatMessage(messages.permanenceRecognized)
               : undefined
           }
-          isOn={isPermanent}
-          onChange={isOn => setFieldValue('isPermanent', isOn)}
+          isOn={isPermanent(values)}
+          onChange={isOn => setFieldValue('permanenceOverride', isOn)}
         />
       </Card>
       <TextField {...getFieldProps('authority')} />

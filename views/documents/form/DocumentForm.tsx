@@ -3,16 +3,18 @@ import {type ReactElement, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {Banner} from '../../../components/Banner';
 import {FormScreen} from '../../../components/forms/FormScreen';
-import type {Document} from '../../../domain/documents/document';
 import {
-  applyRecognizedFields,
   type DocumentFormValues,
   EMPTY_FORM_VALUES,
-  hasRecognizedFields,
   toDocumentDraft,
   toFormValues,
   toRenewalValues,
 } from '../../../domain/documents/formValues';
+import {isValidOn} from '../../../domain/documents/status';
+import {
+  applySuggestions,
+  toSuggestions,
+} from '../../../domain/documents/suggestions';
 import type {ParsedDocument} from '../../../domain/ocr/parseDocumentPages';
 import {
   isStoredPhoto,
@@ -24,10 +26,10 @@ import {createRecordId} from '../../../store/records';
 import {selectToday} from '../../../store/time';
 import {messages} from '../messages';
 import {DocumentFields} from './DocumentFields';
-import {documentSchema} from './documentSchema';
+import {documentSchema, earlyRenewalSchema} from './documentSchema';
 import {PhotoGrid} from './PhotoGrid';
 import {RecognitionProgress} from './RecognitionProgress';
-import {useSubmitDocument} from './useSubmitDocument';
+import {type FormSource, useSubmitDocument} from './useSubmitDocument';
 
 type RecognitionStatus = 'idle' | 'running' | 'found' | 'empty' | 'failed';
 
@@ -37,27 +39,23 @@ const RECOGNITION_NOTICES = {
   failed: messages.recognitionFailed,
 };
 
-/** At most one of `edited` and `renewed` is set. */
-interface Props {
-  edited?: Document;
-  renewed?: Document;
+interface Props extends FormSource {
   /** The photos of a new or renewed document. */
   images: JpegImage[];
 }
 
-function getInitialValues({edited, renewed}: Props): DocumentFormValues {
+function getInitialValues({edited, renewed}: FormSource): DocumentFormValues {
   if (edited) {
     return toFormValues(edited);
   }
   return renewed ? toRenewalValues(renewed) : EMPTY_FORM_VALUES;
 }
 
-export function DocumentForm(props: Props): ReactElement {
-  const {edited, renewed, images} = props;
+export function DocumentForm({edited, renewed, images}: Props): ReactElement {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const submitDocument = useSubmitDocument(renewed?.id);
+  const submitDocument = useSubmitDocument({edited, renewed});
   // Fixed, so that retrying a failed save cannot add the document twice.
   const [id] = useState(() => edited?.id ?? dispatch(createRecordId()));
   // Not in Formik, which would copy and compare their bytes.
@@ -66,18 +64,27 @@ export function DocumentForm(props: Props): ReactElement {
     images.length > 0 ? 'running' : 'idle',
   );
   const form = useFormik({
-    initialValues: getInitialValues(props),
-    validationSchema: documentSchema,
+    initialValues: getInitialValues({edited, renewed}),
+    validationSchema:
+      renewed && isValidOn(renewed, today)
+        ? earlyRenewalSchema
+        : documentSchema,
     onSubmit: values => submitDocument(toDocumentDraft(id, values, photos)),
   });
 
   function completeRecognition(parsed: ParsedDocument | null): void {
-    if (!parsed) {
+    const recognized = parsed ? toSuggestions(parsed, today) : {};
+    form.setValues(
+      applySuggestions(form.values, {
+        ...form.initialValues.suggestions,
+        ...recognized,
+      }),
+    );
+    if (parsed) {
+      setRecognition(Object.keys(recognized).length > 0 ? 'found' : 'empty');
+    } else {
       setRecognition('failed');
-      return;
     }
-    form.setValues(applyRecognizedFields(form.values, parsed, today));
-    setRecognition(hasRecognizedFields(parsed) ? 'found' : 'empty');
   }
 
   const newDocumentTitle = renewed ? messages.renewTitle : messages.newTitle;

@@ -1,5 +1,6 @@
 import {useIntl} from 'react-intl';
 import type {Document} from '../../../domain/documents/document';
+import {mergeEdits} from '../../../domain/documents/mergeEdits';
 import {mustKeepBoth} from '../../../domain/documents/renewal';
 import {isValidOn} from '../../../domain/documents/status';
 import {hasErrorCode} from '../../../domain/errors';
@@ -19,22 +20,30 @@ import {getDocumentName} from '../documentText';
 import {messages} from '../messages';
 import {renewalLimitSheet} from '../screens';
 
+/** The document that the form opened with. At most one is set. */
+export interface FormSource {
+  edited?: Document;
+  renewed?: Document;
+}
+
 /**
- * Returns the function that saves the form's draft and closes the form. With
- * `renewedDocumentId` it asks first, and may save under that id instead.
+ * Returns the function that saves the form's draft and closes the form. A
+ * renewal asks first, and may be saved under the id of `renewed`.
  */
-export function useSubmitDocument(
-  renewedDocumentId: string | undefined,
-): (draft: Draft<Document>) => Promise<void> {
+export function useSubmitDocument({
+  edited,
+  renewed,
+}: FormSource): (draft: Draft<Document>) => Promise<void> {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const today = useAppSelector(selectToday);
   const canAddDocument = useAppSelector(selectCanAddDocument);
+  const source = edited ?? renewed;
   // Read live, because sync may change or delete it while the form is open.
-  const current = useAppSelector(state =>
-    renewedDocumentId ? selectDocument(state, renewedDocumentId) : undefined,
+  const current = useAppSelector(
+    state => source && selectDocument(state, source.id),
   );
 
   async function saveAndClose(draft: Draft<Document>): Promise<void> {
@@ -92,6 +101,11 @@ export function useSubmitDocument(
   return draft => {
     if (!current) {
       return saveAndClose(draft);
+    }
+    if (edited) {
+      return saveAndClose(
+        mergeEdits({original: edited, current, edited: draft}),
+      );
     }
     return mustKeepBoth(current, draft, today)
       ? addBesideCurrent(draft)
