@@ -2,6 +2,7 @@ import type {Document, DocumentType} from '../domain/documents/document';
 import {createMessages} from './createMessages';
 import {intl} from './intl';
 import {getRegionName} from './regions';
+import {joinDetails} from './text';
 
 const typeMessages = createMessages<DocumentType>('documentTypes', {
   licence: 'Licencia de caza',
@@ -47,6 +48,14 @@ export function getDocumentQualifier({
   region,
 }: Pick<Document, 'title' | 'region'>): string | null {
   return title || (region && getRegionName(region));
+}
+
+/** "Licencia de caza · Extremadura" */
+export function getDocumentName(document: Document): string {
+  return joinDetails([
+    getDocumentTypeName(document.type),
+    getDocumentQualifier(document),
+  ]);
 }
 
 export function getDocumentPhotoName(photoIndex: number): string {

@@ -10,14 +10,11 @@ import {useFormField} from './useFormField';
 interface Props<Value> extends Omit<FieldFrameProps, 'error'> {
   name: string;
   options: {value: Value; label: string}[];
-  /** Replaces setting the form's value, for a choice that changes other fields. */
-  onChange?(value: Value): void;
 }
 
 export function SelectField<Value>({
   name,
   options,
-  onChange,
   ...frameProps
 }: Props<Value>): ReactElement {
   const {formatMessage} = useIntl();
@@ -26,7 +23,7 @@ export function SelectField<Value>({
   const items = options.map(option => ({
     label: option.label,
     isSelected: option.value === value,
-    onPress: () => (onChange ?? setValue)(option.value),
+    onPress: () => setValue(option.value),
   }));
   return (
     <PickerField

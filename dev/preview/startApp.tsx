@@ -34,8 +34,10 @@ export async function startApp(container: HTMLElement): Promise<void> {
   // The capture phase, because react-native-web's text fields stop the event.
   document.addEventListener(
     'keydown',
-    ({key}) => {
-      if (key === 'Escape' && !document.querySelector('dialog[open]')) {
+    event => {
+      if (event.key === 'Escape' && !document.querySelector('dialog[open]')) {
+        // The same press would also cancel a dialog that Back opens.
+        event.preventDefault();
         navigation.pressBack();
       }
     },

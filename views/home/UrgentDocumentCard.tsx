@@ -12,8 +12,7 @@ import {getDocumentStatus} from '../../domain/documents/status';
 import {getMostUrgentDocument} from '../../domain/documents/summary';
 import {useNavigation} from '../../helpers/navigation';
 import {formatLongDate} from '../../i18n/dates';
-import {getDocumentQualifier, getDocumentTypeName} from '../../i18n/documents';
-import {joinDetails} from '../../i18n/text';
+import {getDocumentName} from '../../i18n/documents';
 import {selectDocuments} from '../../store/documents';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/time';
@@ -47,10 +46,7 @@ export function UrgentDocumentCard(): ReactElement | null {
     <Card>
       <ListRow
         icon={DOCUMENT_TYPE_ICONS[type]}
-        title={joinDetails([
-          getDocumentTypeName(type),
-          getDocumentQualifier(urgentDocument),
-        ])}
+        title={getDocumentName(urgentDocument)}
         subtitle={formatMessage(
           isExpired ? messages.expiredOn : messages.expiresOn,
           {date: formatLongDate(expiryDate, today)},

@@ -118,6 +118,16 @@ export function createBrowserNavigation(): BrowserNavigation {
       state.update({selectedRootName: name});
     },
     async open(openerId, route) {
+      // Both clicks of a double click arrive while the screen's code loads.
+      const frontScreen = getVisibleStacks(state.get())
+        .map(getTopScreen)
+        .at(-1);
+      if (
+        frontScreen?.name === route.name &&
+        frontScreen.componentId !== openerId
+      ) {
+        return;
+      }
       const screen = createScreen(route);
       if (route.presentation !== 'push') {
         addStack(createStack(route.presentation, screen));

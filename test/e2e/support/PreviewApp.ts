@@ -100,7 +100,10 @@ export class PreviewApp {
     argument?: Argument,
   ): Promise<Awaited<Result>> {
     const controls = await this.page.evaluateHandle(() => window.morral!);
-    return controls.evaluate(callback as never, argument);
+    return controls.evaluate<Awaited<Result>, unknown>(
+      callback as never,
+      argument,
+    );
   }
 
   async updateSettings(changes: Partial<PreviewSettings>) {

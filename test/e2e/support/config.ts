@@ -28,7 +28,11 @@ interface ConfigOptions {
   api?: {port: number; databaseUrl: string};
 }
 
-function getWebServers({name, previewPort, api}: ConfigOptions) {
+function getWebServers({
+  name,
+  previewPort,
+  api,
+}: ConfigOptions): PlaywrightTestConfig['webServer'] {
   const buildOptions = `${VITE_CONFIG} --outDir ../../build/${name}`;
   const preview = {
     command: `vite build ${buildOptions} --logLevel warn && vite preview ${buildOptions} --port ${previewPort}`,
