@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useIntl} from 'react-intl';
 import {Image, type StyleProp, View, type ViewStyle} from 'react-native';
 import type {PhotoDraft} from '../../domain/photos/photo';
@@ -23,6 +23,8 @@ interface Props {
   label?: string;
   /** For a box too small for the text of a missing photo. */
   hidesFailureText?: boolean;
+  /** Called once the photo, or the reason why it is missing, is rendered. */
+  onShown?(): void;
   /** Sets the size. */
   style: StyleProp<ViewStyle>;
 }
@@ -32,11 +34,20 @@ export function PhotoImage({
   variant,
   label,
   hidesFailureText = false,
+  onShown,
   style,
 }: Props): ReactElement {
   const styles = useStyles();
   const {formatMessage} = useIntl();
   const source = usePhotoSource(photo, variant);
+  const isShown = source.status !== 'loading';
+
+  useEffect(() => {
+    if (isShown) {
+      onShown?.();
+    }
+  }, [isShown, onShown]);
+
   return (
     <View style={[styles.box, style]}>
       {source.status === 'ready' && (

@@ -25,11 +25,9 @@ function StatusChip({status}: {status: StatusGroup}): ReactElement {
   const {colors} = useTheme();
   const navigation = useNavigation();
   const isCompact = useIsCompact();
-  const count = useAppSelector(
-    state =>
-      filterByStatusGroup(selectDocuments(state), status, selectToday(state))
-        .length,
-  );
+  const documents = useAppSelector(selectDocuments);
+  const today = useAppSelector(selectToday);
+  const count = filterByStatusGroup(documents, status, today).length;
   const tone = DOCUMENT_STATUS_TONES[status];
   const label = formatMessage(messages[status], {count});
   return (

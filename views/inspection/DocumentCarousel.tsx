@@ -1,4 +1,10 @@
-import {type ReactElement, useDeferredValue, useRef, useState} from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -31,14 +37,18 @@ export function DocumentCarousel({documents, onClose}: Props): ReactElement {
   const pagerRef = useRef<PagerHandle>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
-  // The first render holds only the first photo, so that nothing delays it.
-  const isPastFirstRender = useDeferredValue(true, false);
+  const [hasShownPhoto, setHasShownPhoto] = useState(false);
+  const markPhotoShown = useCallback(() => setHasShownPhoto(true), []);
   useStatusBarStyle('dark');
 
   // A sync may remove documents while Inspection is open.
   const currentIndex = Math.min(pageIndex, documents.length - 1);
   const currentDocument = documents[currentIndex];
-  const mountedDistance = isPastFirstRender ? 1 : 0;
+  // The other photos and pages, and the strip, would delay the first photo.
+  const showsEverything = useDeferredValue(
+    hasShownPhoto || documents[0].photos.length === 0,
+  );
+  const pageDocuments = showsEverything ? documents : documents.slice(0, 1);
 
   function changePage(index: number): void {
     setPageIndex(index);
@@ -82,28 +92,31 @@ export function DocumentCarousel({documents, onClose}: Props): ReactElement {
         initialPageIndex={0}
         isScrollEnabled={!isZoomed}
         onPageChange={changePage}>
-        {documents.map((document, index) => (
+        {pageDocuments.map((document, index) => (
           <View
             key={index}
             collapsable={false}
             aria-hidden={index !== currentIndex}
             style={styles.page}>
-            {Math.abs(index - currentIndex) <= mountedDistance && (
+            {Math.abs(index - currentIndex) <= 1 && (
               <DocumentPage
                 key={document.id}
                 document={document}
-                showsAllPhotos={isPastFirstRender}
+                showsAllPhotos={showsEverything}
+                onPhotoShown={markPhotoShown}
                 onZoomChange={setIsZoomed}
               />
             )}
           </View>
         ))}
       </Pager>
-      <DocumentStrip
-        documents={documents}
-        currentIndex={currentIndex}
-        onSelect={index => pagerRef.current?.setPage(index)}
-      />
+      {showsEverything && (
+        <DocumentStrip
+          documents={documents}
+          currentIndex={currentIndex}
+          onSelect={index => pagerRef.current?.setPage(index)}
+        />
+      )}
     </View>
   );
 }

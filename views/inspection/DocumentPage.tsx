@@ -37,12 +37,14 @@ interface Props {
   document: Document;
   /** False keeps every photo but the first encrypted. */
   showsAllPhotos: boolean;
+  onPhotoShown(): void;
   onZoomChange(isZoomed: boolean): void;
 }
 
 export function DocumentPage({
   document,
   showsAllPhotos,
+  onPhotoShown,
   onZoomChange,
 }: Props): ReactElement {
   const {formatMessage} = useIntl();
@@ -75,6 +77,7 @@ export function DocumentPage({
                 photo: photoName,
                 document: getDocumentTypeName(type),
               })}
+              onShown={onPhotoShown}
               style={styles.fill}
             />
           </ZoomArea>
