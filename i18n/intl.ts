@@ -1,5 +1,4 @@
-// Hermes lacks Intl.Locale and Intl.PluralRules.
-import '@formatjs/intl-locale/polyfill.js';
+// Hermes lacks Intl.PluralRules.
 import '@formatjs/intl-pluralrules/polyfill.js';
 import '@formatjs/intl-pluralrules/locale-data/es.js';
 import {createIntl, createIntlCache} from 'react-intl';
