@@ -25,7 +25,7 @@ export interface Checkpoint {
   cursor: string | null;
   /** Corrupt local entries for which the server's copy has been requested. */
   corruptIds: string[];
-  /** Records whose server copy fails authentication or has a newer format. */
+  /** Records whose server copy is corrupt, invalid or of a newer format. */
   unreadableRemoteIds: string[];
 }
 

@@ -5,13 +5,13 @@ import {
   type RecordKind,
   type RecordReference,
 } from '../domain/records';
+import {createEmitter} from '../services/emitter';
 import {splitIntoBatches} from './batches';
-import {createEmitter} from './emitter';
 import {
   type Entry,
   type EntryResult,
   parseEntry,
-  serialiseEntry,
+  serializeEntry,
 } from './entry';
 import {parseIdList} from './json';
 import {getVersionPhotos, type UnreadableCause} from './recordCodec';
@@ -38,7 +38,7 @@ export interface EntrySummary extends RecordReference {
 export class EntryStore {
   readonly changes = createEmitter<RecordChange>();
   private readonly summaries = new Map<string, EntrySummary>();
-  private readonly summarisedKinds = new Set<RecordKind>();
+  private readonly summarizedKinds = new Set<RecordKind>();
 
   constructor(private readonly context: StorageContext) {}
 
@@ -62,7 +62,7 @@ export class EntryStore {
   async readKind(recordKind: RecordKind): Promise<EntryResult[]> {
     const ids = await this.listIds(recordKind);
     const results = await this.read(ids.map(id => ({recordKind, id})));
-    this.summarisedKinds.add(recordKind);
+    this.summarizedKinds.add(recordKind);
     return results;
   }
 
@@ -74,14 +74,14 @@ export class EntryStore {
     const pairs = await Promise.all(
       entries.map(async entry => [
         getRecordKey(entry),
-        await serialiseEntry(this.context, entry),
+        await serializeEntry(this.context, entry),
       ]),
     );
     await this.context.keyValueStorage.setMany({
       ...Object.fromEntries(pairs),
       ...(await this.getDocumentIndexUpdate(entries)),
     });
-    entries.forEach(entry => this.summarise(entry, entry));
+    entries.forEach(entry => this.summarize(entry, entry));
   }
 
   emitChange(entries: Entry[], origin: RecordChange['origin']): void {
@@ -99,7 +99,7 @@ export class EntryStore {
   /** Reads only the kinds that have not been read since the storage opened. */
   async getSummaries(): Promise<EntrySummary[]> {
     for (const recordKind of RECORD_KINDS) {
-      if (!this.summarisedKinds.has(recordKind)) {
+      if (!this.summarizedKinds.has(recordKind)) {
         await this.readKind(recordKind);
       }
     }
@@ -108,7 +108,7 @@ export class EntryStore {
 
   clearCache(): void {
     this.summaries.clear();
-    this.summarisedKinds.clear();
+    this.summarizedKinds.clear();
   }
 
   private async parse(
@@ -120,11 +120,11 @@ export class EntryStore {
       return null;
     }
     const result = await parseEntry(this.context, reference, text);
-    this.summarise(reference, result);
+    this.summarize(reference, result);
     return result;
   }
 
-  private summarise(
+  private summarize(
     {recordKind, id}: RecordReference,
     result: Entry | UnreadableCause,
   ): void {

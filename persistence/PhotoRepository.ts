@@ -1,7 +1,7 @@
 import {AppError} from '../domain/errors';
 import {type Photo, THUMBNAIL_JPEG_OPTIONS} from '../domain/photos/photo';
+import {createEmitter} from '../services/emitter';
 import type {Unsubscribe} from '../services/subscription';
-import {createEmitter} from './emitter';
 import {parseIdList} from './json';
 import type {PhotoFiles} from './PhotoFiles';
 import type {StorageContext} from './storageContext';

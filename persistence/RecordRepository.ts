@@ -97,6 +97,14 @@ export class RecordRepository {
     });
   }
 
+  getUnreadableIds(kind: RecordKind): Promise<string[]> {
+    return this.context.runExclusive(async () =>
+      (await this.entries.getSummaries())
+        .filter(item => item.recordKind === kind && item.unreadableCause)
+        .map(({id}) => id),
+    );
+  }
+
   /** Rejects with AppError `recordTooLarge`, `storageFull` or `photoPending`. */
   save(draft: Draft): Promise<AppRecord> {
     return this.context.runExclusive(async () => {

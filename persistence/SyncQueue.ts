@@ -21,7 +21,10 @@ import type {StorageContext} from './storageContext';
 
 function hasSameContent(local: EntryResult, remote: RecordVersion): boolean {
   const localRecord = isEntry(local) ? local.record : null;
-  return JSON.stringify(localRecord) === JSON.stringify(remote.record);
+  return (
+    local !== 'corrupt' &&
+    JSON.stringify(localRecord) === JSON.stringify(remote.record)
+  );
 }
 
 function hasSameFlags(left: SyncFlags, right: SyncFlags): boolean {

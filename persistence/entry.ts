@@ -26,7 +26,7 @@ export interface Entry extends RecordVersion, SyncFlags {}
 /** An unreadable entry is its cause, and a missing one is null. */
 export type EntryResult = Entry | UnreadableCause | null;
 
-interface SerialisedEntry extends Omit<EncryptedRecord, 'id'>, SyncFlags {
+interface SerializedEntry extends Omit<EncryptedRecord, 'id'>, SyncFlags {
   formatVersion: number;
 }
 
@@ -51,7 +51,7 @@ export function getNextUpdatedAt(now: number, previous: EntryResult): number {
   return Math.max(now, isEntry(previous) ? previous.updatedAt + 1 : 0);
 }
 
-export async function serialiseEntry(
+export async function serializeEntry(
   {crypto, getDeviceKey}: StorageContext,
   entry: Entry,
 ): Promise<string> {
@@ -60,7 +60,7 @@ export async function serialiseEntry(
     getDeviceKey(),
     entry,
   );
-  const serialised: SerialisedEntry = {
+  const serialized: SerializedEntry = {
     formatVersion: FORMAT_VERSION,
     updatedAt,
     deleted,
@@ -69,7 +69,7 @@ export async function serialiseEntry(
     addedPhotoIds: entry.addedPhotoIds,
     ciphertext,
   };
-  return JSON.stringify(serialised);
+  return JSON.stringify(serialized);
 }
 
 export async function parseEntry(
@@ -77,21 +77,21 @@ export async function parseEntry(
   {id, recordKind}: RecordReference,
   text: string,
 ): Promise<Entry | UnreadableCause> {
-  const serialised = parseJson<SerialisedEntry>(text);
-  if (!serialised) {
+  const serialized = parseJson<SerializedEntry>(text);
+  if (!serialized) {
     return 'corrupt';
   }
-  if (serialised.formatVersion > FORMAT_VERSION) {
+  if (serialized.formatVersion > FORMAT_VERSION) {
     return 'newerFormat';
   }
   const version = await decryptRecord(crypto, getDeviceKey(), {
-    ...serialised,
+    ...serialized,
     id,
   });
   if (typeof version === 'string') {
     return version;
   }
-  const {isQueued, pendingUploadIds, addedPhotoIds} = serialised;
+  const {isQueued, pendingUploadIds, addedPhotoIds} = serialized;
   const isValid =
     version.recordKind === recordKind &&
     typeof isQueued === 'boolean' &&

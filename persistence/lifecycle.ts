@@ -44,7 +44,7 @@ async function createDeviceKey(services: StorageServices): Promise<Uint8Array> {
   }
   const deviceKey = createKey(crypto);
   await secureStorage.setItem(KEYSTORE_KEYS.deviceKey, toBase64(deviceKey));
-  await setFlag(services, METADATA_KEYS.isInitialised);
+  await setFlag(services, METADATA_KEYS.isInitialized);
   return deviceKey;
 }
 
@@ -54,7 +54,7 @@ export async function loadDeviceKey(
 ): Promise<Uint8Array> {
   const {keyValueStorage, secureStorage} = services;
   const flags = await keyValueStorage.getMany([
-    METADATA_KEYS.isInitialised,
+    METADATA_KEYS.isInitialized,
     METADATA_KEYS.isWiping,
   ]);
   if (flags[METADATA_KEYS.isWiping]) {
@@ -63,7 +63,7 @@ export async function loadDeviceKey(
   }
   const hasCiphertext = async (): Promise<boolean> =>
     (await keyValueStorage.getAllKeys()).some(isRecordKey);
-  if (!flags[METADATA_KEYS.isInitialised] && !(await hasCiphertext())) {
+  if (!flags[METADATA_KEYS.isInitialized] && !(await hasCiphertext())) {
     return createDeviceKey(services);
   }
   const storedKey = await secureStorage.getItem(KEYSTORE_KEYS.deviceKey);

@@ -12,7 +12,7 @@ export const KEYSTORE_KEYS = {
 
 /** Keys of the key-value entries that are not records. */
 export const METADATA_KEYS = {
-  isInitialised: 'storage:isInitialised',
+  isInitialized: 'storage:isInitialised',
   isWiping: 'storage:isWiping',
   documentIds: 'storage:documentIds',
   lostPhotoIds: 'storage:lostPhotoIds',

@@ -4,6 +4,7 @@ import {RECORD_KINDS} from '../domain/records';
 import {combineSubscriptions, type Unsubscribe} from '../services/subscription';
 import {startSync} from './account';
 import {startEntitlementRefresh} from './plan';
+import {loadUnreadPreferences, startPreferenceWrites} from './preferences';
 import {loadRecords} from './records';
 import {startReminders} from './reminders';
 import {resetSettings} from './settings';
@@ -50,6 +51,7 @@ export function openStorage(): AppThunk {
   return async (dispatch, _getState, {storage}) => {
     try {
       await storage.open();
+      await dispatch(loadUnreadPreferences());
       const isLoaded = await dispatch(loadRecords('document'));
       dispatch(setStorageStatus(isLoaded ? 'open' : 'unavailable'));
     } catch (error) {
@@ -70,6 +72,7 @@ export function startBackgroundTasks(): AppThunk<Promise<Unsubscribe>> {
       // The next launch tries again.
     });
     return combineSubscriptions([
+      dispatch(startPreferenceWrites()),
       dispatch(startReminders()),
       dispatch(startEntitlementRefresh()),
       dispatch(startTileAreas()),
@@ -85,8 +88,8 @@ export function wipeLocalData(): AppThunk {
     try {
       await Promise.all([syncEngine.stop(), dispatch(cancelTileDownloads())]);
       await storage.wipe();
-      await notifications.cancelAll();
       dispatch(resetSettings());
+      await notifications.cancelAll();
     } finally {
       await dispatch(openStorage());
     }

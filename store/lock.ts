@@ -24,6 +24,8 @@ interface LockState {
   isPromptOpen: boolean;
   isInspectionOpen: boolean;
   unlockedAt: number | null;
+  /** In the background: the later of leaving and the last successful check. */
+  absentSince: number | null;
 }
 
 const initialState: LockState = {
@@ -31,18 +33,31 @@ const initialState: LockState = {
   isPromptOpen: false,
   isInspectionOpen: false,
   unlockedAt: null,
+  absentSince: null,
 };
 
 const lockSlice = createSlice({
   name: 'lock',
   initialState,
   reducers: {
-    markLocked(state) {
-      state.isLocked = true;
-      state.unlockedAt = null;
+    markBackground(state, {payload: now}: PayloadAction<number>) {
+      state.absentSince ??= now;
     },
-    markUnlocked(state, action: PayloadAction<number | null>) {
+    markForeground(state, {payload: now}: PayloadAction<number>) {
+      // The absolute value also locks after the clock was set back.
+      const absenceMs = Math.abs(now - (state.absentSince ?? now));
+      if (absenceMs >= LOCK_AFTER_BACKGROUND_MS) {
+        state.isLocked = true;
+        state.unlockedAt = null;
+      }
+      state.absentSince = null;
+    },
+    // Android's passcode prompt keeps the app in the background while it is open.
+    markVerified(state, {payload: now}: PayloadAction<number>) {
       state.isLocked = false;
+      state.absentSince = state.absentSince === null ? null : now;
+    },
+    setUnlockedAt(state, action: PayloadAction<number>) {
       state.unlockedAt = action.payload;
     },
     setInspectionOpen(state, action: PayloadAction<boolean>) {
@@ -57,7 +72,13 @@ const lockSlice = createSlice({
 export const lockReducer = lockSlice.reducer;
 
 export const {setInspectionOpen} = lockSlice.actions;
-const {markLocked, markUnlocked, setPromptOpen} = lockSlice.actions;
+const {
+  markBackground,
+  markForeground,
+  markVerified,
+  setPromptOpen,
+  setUnlockedAt,
+} = lockSlice.actions;
 
 export function selectIsLocked(state: RootState): boolean {
   return selectIsAppLockEnabled(state) && state.lock.isLocked;
@@ -65,17 +86,20 @@ export function selectIsLocked(state: RootState): boolean {
 
 /** Passes without a prompt once the phone has no passcode to ask for. */
 function verifyUser(prompt: keyof typeof prompts): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, {biometrics}) => {
+  return async (dispatch, getState, {biometrics, clock}) => {
     if (getState().lock.isPromptOpen) {
       return false;
     }
     dispatch(setPromptOpen(true));
     try {
       const isAvailable = (await biometrics.getAvailability()) === 'available';
-      return (
+      const isVerified =
         !isAvailable ||
-        (await biometrics.authenticate(intl.formatMessage(prompts[prompt])))
-      );
+        (await biometrics.authenticate(intl.formatMessage(prompts[prompt])));
+      if (isVerified) {
+        dispatch(markVerified(clock.now()));
+      }
+      return isVerified;
     } finally {
       dispatch(setPromptOpen(false));
     }
@@ -85,7 +109,7 @@ function verifyUser(prompt: keyof typeof prompts): AppThunk<Promise<boolean>> {
 export function unlockApp(): AppThunk {
   return async (dispatch, _getState, {clock}) => {
     if (await dispatch(verifyUser('unlock'))) {
-      dispatch(markUnlocked(clock.now()));
+      dispatch(setUnlockedAt(clock.now()));
     }
   };
 }
@@ -116,10 +140,11 @@ export function authorizeInspectionExit(): AppThunk<Promise<boolean>> {
 
 type AppLockOutcome = 'changed' | 'notVerified' | 'noPasscode' | 'unsupported';
 
+/** Rejects with AppError `storageFull`, and then changes nothing. */
 export function changeAppLock(
   isEnabled: boolean,
 ): AppThunk<Promise<AppLockOutcome>> {
-  return async (dispatch, _getState, {biometrics}) => {
+  return async (dispatch, _getState, {biometrics, preferenceStorage}) => {
     const availability = await biometrics.getAvailability();
     if (isEnabled && availability !== 'available') {
       return availability;
@@ -127,7 +152,8 @@ export function changeAppLock(
     if (!(await dispatch(verifyUser('changeLock')))) {
       return 'notVerified';
     }
-    dispatch(markUnlocked(null));
+    // A lock that cannot be stored would be off again at the next launch.
+    await preferenceStorage.writeAll();
     dispatch(setAppLockEnabled(isEnabled));
     return 'changed';
   };
@@ -135,21 +161,12 @@ export function changeAppLock(
 
 /** Locks the app when it returns from a minute in the background. */
 export function startAppLock(): AppThunk<Unsubscribe> {
-  return (dispatch, getState, {appState, clock}) => {
-    let backgroundedAt: number | null = null;
-    return appState.addListener(status => {
-      // Android's passcode prompt sends the app to the background itself.
-      if (status === 'background' && !getState().lock.isPromptOpen) {
-        backgroundedAt ??= clock.now();
-      } else if (status === 'active' && backgroundedAt !== null) {
-        // The absolute value also locks after the clock was set back.
-        if (
-          Math.abs(clock.now() - backgroundedAt) >= LOCK_AFTER_BACKGROUND_MS
-        ) {
-          dispatch(markLocked());
-        }
-        backgroundedAt = null;
+  return (dispatch, _getState, {appState, clock}) =>
+    appState.addListener(status => {
+      if (status === 'background') {
+        dispatch(markBackground(clock.now()));
+      } else if (status === 'active') {
+        dispatch(markForeground(clock.now()));
       }
     });
-  };
 }

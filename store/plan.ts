@@ -34,10 +34,16 @@ export function selectPlan(state: RootState): Plan {
 
 /** Asks the store for the entitlement now, and on each foreground. */
 export function startEntitlementRefresh(): AppThunk<Unsubscribe> {
-  return (dispatch, _getState, {billing}) => {
+  return (dispatch, getState, {billing}) => {
     const refreshEntitlement = async (): Promise<void> => {
+      const cached = selectEntitlement(getState());
       try {
-        dispatch(setEntitlement(await billing.getEntitlement()));
+        const entitlement = await billing.getEntitlement();
+        // Closing the purchase sheet is a foreground, whose answer may predate
+        // the purchase.
+        if (selectEntitlement(getState()) === cached) {
+          dispatch(setEntitlement(entitlement));
+        }
       } catch {
         // The cached entitlement applies while the store is unreachable.
       }

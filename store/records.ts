@@ -85,10 +85,17 @@ export function loadRecords(kind: RecordKind): AppThunk<Promise<boolean>> {
 }
 
 export function watchStoredRecords(): AppThunk<Unsubscribe> {
-  return (dispatch, _getState, {storage}) =>
-    storage.records.addListener(({saved, removed}) =>
-      dispatch(recordsChanged({saved, removed})),
-    );
+  return (dispatch, getState, {storage}) =>
+    storage.records.addListener(({saved, removed}) => {
+      dispatch(recordsChanged({saved, removed}));
+      // Sync or an import may have replaced an unreadable record.
+      if (selectUnreadableCount(getState()) > 0) {
+        const changed = [...saved, ...removed];
+        new Set(changed.map(({recordKind}) => recordKind)).forEach(kind =>
+          dispatch(loadRecords(kind)),
+        );
+      }
+    });
 }
 
 export function createRecordId(): AppThunk<string> {

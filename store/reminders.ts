@@ -52,9 +52,23 @@ function checkPermission(
   };
 }
 
+/** Omits those of unreadable documents, which expire all the same. */
+function getReconcilableIds(): AppThunk<Promise<string[]>> {
+  return async (_dispatch, getState, {notifications, storage}) => {
+    const unreadableIds =
+      getState().documents.unreadableCount > 0
+        ? await storage.records.getUnreadableIds('document')
+        : [];
+    // A reminder's id starts with its document's.
+    return (await notifications.getScheduledIds()).filter(
+      id => !unreadableIds.some(documentId => id.startsWith(documentId)),
+    );
+  };
+}
+
 function reconcileReminders(): AppThunk<Promise<ReminderStatus>> {
   return async (dispatch, getState, {clock, notifications}) => {
-    const scheduledIds = await notifications.getScheduledIds();
+    const scheduledIds = await dispatch(getReconcilableIds());
     const {remindersToSchedule, idsToCancel} = getReminderChanges(
       selectDocuments(getState()),
       {

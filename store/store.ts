@@ -2,12 +2,11 @@ import {
   combineReducers,
   configureStore,
   createListenerMiddleware,
-  type Reducer,
   type Store,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import {persistReducer} from 'redux-persist';
+import {PreferenceStorage} from '../persistence/PreferenceStorage';
 import {createStorage} from '../persistence/storage';
 import type {Services} from '../services/services';
 import {createSyncEngine} from '../sync/syncEngine';
@@ -20,6 +19,7 @@ import {launchReducer} from './launch';
 import {lockReducer} from './lock';
 import {mapFocusReducer} from './mapFocus';
 import {planReducer} from './plan';
+import {persistSlice} from './preferences';
 import {remindersReducer} from './reminders';
 import {settingsReducer} from './settings';
 import type {Dependencies} from './thunk';
@@ -50,28 +50,19 @@ export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
 export function createStore(services: Services): AppStore {
   const storage = createStorage(services);
+  const preferenceStorage = new PreferenceStorage(services.keyValueStorage);
   const dependencies: Dependencies = {
     ...services,
+    preferenceStorage,
     storage,
     syncEngine: createSyncEngine(services, storage),
   };
 
-  // Only preferences are persisted this way, because redux-persist overwrites
-  // what it fails to read. A timeout of 0 makes it wait for a slow read.
-  const persistSlice = <State>(
-    key: string,
-    reducer: Reducer<State>,
-  ): Reducer<State> =>
-    persistReducer(
-      {key, storage: services.keyValueStorage, timeout: 0},
-      reducer,
-    ) as Reducer<State>;
-
   return configureStore({
     reducer: combineReducers({
       ...reducers,
-      plan: persistSlice('plan', planReducer),
-      settings: persistSlice('settings', settingsReducer),
+      plan: persistSlice('plan', planReducer, preferenceStorage),
+      settings: persistSlice('settings', settingsReducer, preferenceStorage),
     }),
     // The development checks walk every record on every action, and the
     // DevTools connection would receive decrypted records.

@@ -3,6 +3,7 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import type {PreferenceStorage} from '../persistence/PreferenceStorage';
 import type {AppStorage} from '../persistence/storage';
 import type {Services} from '../services/services';
 import type {Unsubscribe} from '../services/subscription';
@@ -11,6 +12,7 @@ import type {RootState} from './store';
 
 /** The extra argument of every thunk. */
 export interface Dependencies extends Services {
+  preferenceStorage: PreferenceStorage;
   storage: AppStorage;
   syncEngine: SyncEngine;
 }

@@ -32,6 +32,7 @@ export class Account {
     const {account} = this.storage;
     this.session = await account.session.read();
     if (!this.session) {
+      this.key = null;
       this.state.reset('signedOut');
       return;
     }

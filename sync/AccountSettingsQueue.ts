@@ -4,7 +4,7 @@ import type {
   AccountStore,
   SettingsState,
 } from '../persistence/AccountStore';
-import {createEmitter} from '../persistence/emitter';
+import {createEmitter} from '../services/emitter';
 import type {ApiClient} from './apiClient';
 
 type SettingsUpdate = Partial<AccountSettings>;

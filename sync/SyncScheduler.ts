@@ -18,7 +18,7 @@ interface SchedulerCallbacks {
 /** Runs one sync or command at a time, and retries a failed sync. */
 export class SyncScheduler {
   private readonly lock = pLimit(1);
-  private isStarted = false;
+  private hasStarted = false;
   private queuedSync: Promise<void> | null = null;
   private commandCount = 0;
   private syncController: AbortController | null = null;
@@ -27,6 +27,10 @@ export class SyncScheduler {
   private failureCount = 0;
 
   constructor(private readonly callbacks: SchedulerCallbacks) {}
+
+  get isStarted(): boolean {
+    return this.hasStarted;
+  }
 
   get hasQueuedSync(): boolean {
     return this.queuedSync !== null;
@@ -38,13 +42,13 @@ export class SyncScheduler {
   }
 
   start(): void {
-    this.isStarted = true;
+    this.hasStarted = true;
     this.failureCount = 0;
   }
 
   /** Aborts the requests in flight, and resolves when nothing runs. */
   async stop(): Promise<void> {
-    this.isStarted = false;
+    this.hasStarted = false;
     clearTimeout(this.retryTimer);
     this.syncController?.abort();
     this.commandController.abort();
@@ -54,7 +58,7 @@ export class SyncScheduler {
 
   /** Resolves at the end of a sync that starts after this call. */
   requestSync(): Promise<void> {
-    if (!this.isStarted) {
+    if (!this.hasStarted) {
       return Promise.resolve();
     }
     this.queuedSync ??= this.lock(() => this.runSync());
@@ -66,7 +70,7 @@ export class SyncScheduler {
   async runCommand<Result>(command: () => Promise<Result>): Promise<Result> {
     this.commandCount += 1;
     this.syncController?.abort();
-    this.callbacks.onBusyChange(this.isStarted);
+    this.callbacks.onBusyChange(this.hasStarted);
     try {
       return await this.lock(command);
     } finally {
@@ -78,7 +82,7 @@ export class SyncScheduler {
   private async runSync(): Promise<void> {
     this.queuedSync = null;
     clearTimeout(this.retryTimer);
-    if (!this.isStarted || this.commandCount > 0) {
+    if (!this.hasStarted || this.commandCount > 0) {
       return;
     }
     const controller = new AbortController();

@@ -1,4 +1,4 @@
-import {createEmitter} from '../persistence/emitter';
+import {createEmitter} from '../services/emitter';
 import {INITIAL_SYNC_STATE, type SyncState, type SyncStatus} from './syncState';
 
 interface Facts extends Omit<SyncState, 'status'> {

@@ -80,9 +80,12 @@ export function createAccountCommands(
     });
   }
 
-  /** A failure leaves the step at `checkingKey`, where sync retries it. */
+  /**
+   * A failure leaves the step at `checkingKey`, where sync retries it. So does
+   * an engine that has not started: nothing listens for the reminder hour yet.
+   */
   async function checkKey(api: ApiClient): Promise<'done'> {
-    if (account.step === 'checkingKey') {
+    if (account.step === 'checkingKey' && scheduler.isStarted) {
       await account.checkKey(api).catch(handleError);
     }
     return 'done';
@@ -129,7 +132,9 @@ export function createAccountCommands(
   function deleteAccount(): Outcome {
     return runCommand(async signal => {
       await account.createApi(signal).deleteAccount();
-      await account.removeAccount();
+      await account.removeAccount().catch(() => {
+        // The account is gone either way, and a session left here gets a 401.
+      });
       return 'done' as const;
     });
   }

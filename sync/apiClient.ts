@@ -63,13 +63,13 @@ export function createApiClient(
   sessionToken: string | null,
   signal: AbortSignal,
 ): ApiClient {
-  /** A response without `requiredField` is not the API's. */
+  /** An HTML page, or a response without `requiredField`, is not the API's. */
   async function sendRequest<Body>(
     config: AxiosRequestConfig,
     requiredField?: keyof Body,
   ): Promise<Body> {
     const route = `${config.method} ${config.url}`;
-    const {data} = await httpClient
+    const {data, headers} = await httpClient
       .request<Body>({
         baseURL: buildSettings.apiBaseUrl,
         timeout: ACCOUNT_TIMEOUT_MS,
@@ -84,10 +84,11 @@ export function createApiClient(
         const code = signal.aborted ? 'aborted' : getErrorCode(error);
         throw new ApiError(code, `${route} failed with ${code}`);
       });
-    if (requiredField && data?.[requiredField] === undefined) {
+    const isHtml = String(headers['content-type']).startsWith('text/html');
+    if (isHtml || (requiredField && data?.[requiredField] === undefined)) {
       throw new ApiError(
         'unexpected_response',
-        `${route} returned no ${String(requiredField)}`,
+        `${route} returned a body that is not the API's`,
       );
     }
     return data;

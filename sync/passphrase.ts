@@ -9,15 +9,27 @@ export const MIN_PASSPHRASE_LENGTH = 10;
 
 const SALT_BYTES = 16;
 const KDF_COST = {memoryKib: 128 * 1024, passes: 4, parallelism: 1};
+/** The server supplies the cost, and a greater one would crash or stall a phone. */
+const MAX_KDF_COST = {memoryKib: 256 * 1024, passes: 16, parallelism: 4};
 
 /** Keyboards differ in trailing spaces and in how they compose accents. */
-export function normalisePassphrase(passphrase: string): string {
+export function normalizePassphrase(passphrase: string): string {
   return passphrase.normalize('NFKC').trim();
 }
 
-/** Counts the code points of the normalised passphrase. */
+/** Counts the code points of the normalized passphrase. */
 export function isPassphraseLongEnough(passphrase: string): boolean {
-  return [...normalisePassphrase(passphrase)].length >= MIN_PASSPHRASE_LENGTH;
+  return [...normalizePassphrase(passphrase)].length >= MIN_PASSPHRASE_LENGTH;
+}
+
+function assertWithinMaxCost(kdf: Schemas['KdfParameters']): void {
+  for (const name of ['memoryKib', 'passes', 'parallelism'] as const) {
+    if (kdf[name] > MAX_KDF_COST[name]) {
+      throw new RangeError(
+        `kdf.${name} ${kdf[name]} exceeds MAX_KDF_COST.${name} ${MAX_KDF_COST[name]}`,
+      );
+    }
+  }
 }
 
 function deriveWrappingKey(
@@ -26,7 +38,7 @@ function deriveWrappingKey(
   kdf: Schemas['KdfParameters'],
 ): Promise<Uint8Array> {
   return crypto.deriveKey(
-    utf8fromStringLoose(normalisePassphrase(passphrase)),
+    utf8fromStringLoose(normalizePassphrase(passphrase)),
     {...kdf, salt: fromBase64(kdf.salt)},
   );
 }
@@ -50,6 +62,7 @@ export async function unwrapAccountKey(
   {keyId, wrappedKey, kdf}: Schemas['AccountKey'],
   passphrase: string,
 ): Promise<string | null> {
+  assertWithinMaxCost(kdf);
   const key = await decryptBytes(crypto, fromBase64(wrappedKey), {
     key: await deriveWrappingKey(crypto, passphrase, kdf),
     associatedData: keyId,

@@ -1,6 +1,7 @@
 import type {Checkpoint} from '../persistence/AccountStore';
 import {decryptRecord, type RecordVersion} from '../persistence/recordCodec';
 import type {Schemas} from './apiClient';
+import {ApiError} from './failures';
 import type {SyncRun} from './syncRun';
 
 async function applyPage(
@@ -11,10 +12,16 @@ async function applyPage(
   const results = await Promise.all(
     changes.map(change => decryptRecord(crypto, accountKey, change)),
   );
+  // Imported on demand, which keeps yup out of launch.
+  const {RECORD_SCHEMAS} = await import('../persistence/archive/recordSchemas');
+  // An authentic record may still come from a faulty or a newer release.
+  const isValid = ({recordKind, record}: RecordVersion): boolean =>
+    record === null ||
+    RECORD_SCHEMAS[recordKind].isValidSync(record, {strict: true});
   const versions: RecordVersion[] = [];
   const unreadableIds = new Set(checkpoint.unreadableRemoteIds);
   results.forEach((result, index) => {
-    if (typeof result === 'string') {
+    if (typeof result === 'string' || !isValid(result)) {
       unreadableIds.add(changes[index].id);
     } else {
       unreadableIds.delete(result.id);
@@ -47,6 +54,11 @@ export async function pullChanges(
     if (page.cursor !== checkpoint.cursor) {
       checkpoint = await applyPage(run, checkpoint, page);
       await updateRestoreProgress(run);
+    } else if (page.hasMore) {
+      throw new ApiError(
+        'unexpected_response',
+        'GET /sync/pull returned hasMore with an unchanged cursor',
+      );
     }
   } while (page.hasMore);
   run.state.update({unreadableCount: checkpoint.unreadableRemoteIds.length});

@@ -107,8 +107,9 @@ export function createSyncEngine(
       state.update({failure: null});
       return true;
     }
-    if (state.get().pendingCount > 0) {
-      state.update({failure: 'rejected'});
+    const {pendingCount, unreadableCount} = state.get();
+    if (pendingCount > 0 || unreadableCount > 0) {
+      state.update({failure: pendingCount > 0 ? 'rejected' : 'failed'});
       return false;
     }
     const lastSyncedAt = clock.now();

@@ -46,7 +46,7 @@ export type SyncStatus =
  * - `serverStorageFull`: the account's file quota is used up.
  * - `phoneStorageFull`: this phone's disk is full.
  * - `rejected`: the server refuses a record or a photo; the others synced.
- * - `failed`: any other error of the server, the keystore or Apple.
+ * - `failed`: an unreadable server record, or any other error.
  */
 export type FailureCause =
   | 'offline'
@@ -62,7 +62,7 @@ export type RestoreProgress =
   | {stage: 'records'; recordCount: number}
   | {stage: 'photos'; downloadedCount: number; photoCount: number};
 
-/** Serialisable, and replaced by a new object on each change. */
+/** Serializable, and replaced by a new object on each change. */
 export interface SyncState {
   accountStep: AccountStep;
   status: SyncStatus;
@@ -77,7 +77,7 @@ export interface SyncState {
   restore: RestoreProgress | null;
   /** Photos that exist neither on this phone nor on the server. */
   lostPhotoCount: number;
-  /** Server records that fail authentication or need a newer app. */
+  /** Server records that fail authentication or validation, or need a newer app. */
   unreadableCount: number;
   /** Epoch milliseconds of the last sync that left nothing undone. */
   lastSyncedAt: number | null;

@@ -185,6 +185,22 @@ describe('the state', () => {
     expect(phone.state.status).toBe('syncing');
   });
 
+  it('leaves no file after a wipe during a download', async () => {
+    const {first, second} = await launchPhonePair(server);
+    await first.addDocument({photos: buildImages('scan')});
+    let wipe: Promise<void> | undefined;
+    interceptRequests(second, 'GET /files', async (_config, send) => {
+      const response = await send();
+      wipe = second.engine.stop().then(second.storage.wipe);
+      return response;
+    });
+
+    await second.sync();
+    await wipe;
+
+    expect(second.services.fileSystem.files.dump()).toEqual({});
+  });
+
   it('is signed out after a wipe and a new start', async () => {
     const {first} = await launchPhonePair(server);
     await first.engine.stop();

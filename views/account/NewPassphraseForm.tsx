@@ -7,7 +7,7 @@ import {intl} from '../../i18n/intl';
 import {
   isPassphraseLongEnough,
   MIN_PASSPHRASE_LENGTH,
-  normalisePassphrase,
+  normalizePassphrase,
 } from '../../sync/passphrase';
 import type {FailureCause} from '../../sync/syncState';
 import {passphraseMessages} from './messages';
@@ -25,8 +25,8 @@ const validationSchema = object({
     'match',
     intl.formatMessage(passphraseMessages.mismatch),
     (confirmation = '', {parent}) =>
-      normalisePassphrase(confirmation) ===
-      normalisePassphrase(parent.passphrase ?? ''),
+      normalizePassphrase(confirmation) ===
+      normalizePassphrase(parent.passphrase ?? ''),
   ),
 });
 

@@ -62,7 +62,8 @@ export function respondWith(status: number, code?: string): Interceptor {
       config.responseType === 'arraybuffer'
         ? new TextEncoder().encode(body).buffer
         : body;
-    const response = {status, statusText: '', headers: {}, config, data};
+    const headers = {'content-type': code ? 'application/json' : 'text/html'};
+    const response = {status, statusText: '', headers, config, data};
     if (config.validateStatus?.(status)) {
       return response;
     }
