@@ -118,7 +118,7 @@ export function selectDownloadedBytes(state: RootState): number {
 }
 
 interface TileRuntime {
-  /** Serialises loading, starting and deleting. A running download is outside it. */
+  /** Serializes loading, starting and deleting. A running download is outside it. */
   runExclusive: LimitFunction;
   limitRequests: LimitFunction;
   /** By area id. Each aborts its download, and resolves after its last write. */
