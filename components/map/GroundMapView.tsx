@@ -9,8 +9,13 @@ import {
 } from 'react';
 import {useIntl} from 'react-intl';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
-import type {Boundary, BoundingBox, LatLng} from '../../domain/geo/coordinates';
-import {isSameLatLng, type OwnStand} from '../../domain/geo/mapPoints';
+import {
+  type Boundary,
+  type BoundingBox,
+  isSameLatLng,
+  type LatLng,
+} from '../../domain/geo/coordinates';
+import type {OwnStandPoint} from '../../domain/geo/mapPoints';
 import {getBoundingBox} from '../../domain/geo/measurements';
 import {getVisibleStands} from '../../domain/geo/visibleStands';
 import type {Stand} from '../../domain/grounds/ground';
@@ -48,7 +53,7 @@ interface Props {
   padding?: MapPadding;
   isInteractive?: boolean;
   /** Replaces a stand of the ground at the same position. */
-  ownStand?: OwnStand | null;
+  ownStand?: OwnStandPoint | null;
   meetingPoint?: LatLng | null;
   position?: Position | null;
   selectedStandIndex?: number | null;

@@ -1,6 +1,6 @@
 import type {Position as GeoJsonPosition} from 'geojson';
 import type {Boundary, LatLng} from '../../domain/geo/coordinates';
-import type {OwnStand} from '../../domain/geo/mapPoints';
+import type {OwnStandPoint} from '../../domain/geo/mapPoints';
 import {getParts} from '../../domain/geo/polygon';
 import type {Stand} from '../../domain/grounds/ground';
 import {intl} from '../../i18n/intl';
@@ -41,7 +41,7 @@ export function getStandMarker(
   };
 }
 
-export function getOwnStandMarker({name, lat, lng}: OwnStand): MapMarker {
+export function getOwnStandMarker({name, lat, lng}: OwnStandPoint): MapMarker {
   return {
     id: 'ownStand',
     kind: 'ownStand',

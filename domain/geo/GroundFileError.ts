@@ -1,5 +1,7 @@
 export const MAX_GROUND_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_STAND_COUNT = 2000;
+/** A GPS track of MAX_GROUND_FILE_BYTES has up to about 500,000. */
+export const MAX_XML_ELEMENT_COUNT = 600_000;
 
 export type GroundFileErrorCode =
   /** The file has no content. */
@@ -16,6 +18,8 @@ export type GroundFileErrorCode =
   | 'archiveWithoutKml'
   /** The file has more than MAX_STAND_COUNT points. */
   | 'tooManyStands'
+  /** The file has more than MAX_XML_ELEMENT_COUNT elements. */
+  | 'tooManyElements'
   /** The declared encoding is unknown, or a stand name is not valid in it. */
   | 'invalidEncoding'
   /** A position is not numeric, or is outside the valid degrees. */
@@ -36,5 +40,14 @@ export class GroundFileError extends Error {
     super(message);
     this.name = 'GroundFileError';
     this.code = code;
+  }
+}
+
+export function assertStandCount(standCount: number): void {
+  if (standCount > MAX_STAND_COUNT) {
+    throw new GroundFileError(
+      'tooManyStands',
+      `standCount exceeds MAX_STAND_COUNT ${MAX_STAND_COUNT}`,
+    );
   }
 }

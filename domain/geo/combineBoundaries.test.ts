@@ -46,6 +46,15 @@ describe('combineBoundaries', () => {
     });
   });
 
+  it('keeps a repeated polygon once', () => {
+    const boundary = combineBoundaries([
+      toPolygon(WEST_RING),
+      toPolygon(WEST_RING),
+    ]);
+
+    expect(boundary).toEqual({type: 'Polygon', coordinates: [WEST_RING]});
+  });
+
   it('rounds to six decimals and omits the resulting duplicates', () => {
     const ring = [
       [1.00000049, 41],
@@ -75,7 +84,9 @@ describe('combineBoundaries', () => {
   });
 
   it('refuses more rings than fit in 5,000 points', () => {
-    const polygons = Array(1251).fill(toPolygon(WEST_RING));
+    const polygons = Array.from({length: 1251}, (_, index) =>
+      toPolygon(buildCircle(index / 100, 0.001, 3)),
+    );
 
     expect(() => combineBoundaries(polygons)).toThrow(
       expect.objectContaining({code: 'tooManyRings'}),

@@ -2,7 +2,7 @@ import type {Polygon, Position} from 'geojson';
 import type {Boundary} from './coordinates';
 import {GroundFileError} from './GroundFileError';
 import {
-  buildPolygon,
+  buildParts,
   isSamePosition,
   joinParts,
   roundCoordinate,
@@ -24,10 +24,11 @@ function roundRing(ring: Position[]): Position[] {
     );
 }
 
-function buildParts(parts: Position[][][]): Position[][][] {
-  return parts
-    .map(rings => buildPolygon(rings)?.coordinates)
-    .filter(rings => rings !== undefined);
+function removeRepeatedParts(parts: Position[][][]): Position[][][] {
+  const partsByKey = new Map(
+    parts.map(rings => [JSON.stringify(rings), rings]),
+  );
+  return [...partsByKey.values()];
 }
 
 function simplifyParts(parts: Position[][][]): Position[][][] {
@@ -48,16 +49,15 @@ function simplifyParts(parts: Position[][][]): Position[][][] {
 
 /**
  * Returns one boundary of at most MAX_BOUNDARY_POINTS rounded positions, or
- * null when no polygon encloses an area.
+ * null when no polygon encloses an area. A repeated polygon is kept once.
  *
  * @throws GroundFileError with the code `tooManyRings`.
  */
 export function combineBoundaries(
   polygons: readonly Polygon[],
 ): Boundary | null {
-  return joinParts(
-    simplifyParts(
-      buildParts(polygons.map(polygon => polygon.coordinates.map(roundRing))),
-    ),
+  const parts = buildParts(
+    polygons.map(polygon => polygon.coordinates.map(roundRing)),
   );
+  return joinParts(simplifyParts(removeRepeatedParts(parts)));
 }

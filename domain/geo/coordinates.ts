@@ -14,3 +14,7 @@ export type BoundingBox = [
 ];
 
 export type Boundary = Polygon | MultiPolygon;
+
+export function isSameLatLng(first: LatLng, second?: LatLng | null): boolean {
+  return first.lat === second?.lat && first.lng === second.lng;
+}

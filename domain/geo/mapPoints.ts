@@ -7,12 +7,12 @@ import {getBoundingBox, getDistanceMeters} from './measurements';
 // A point further away, such as a bar in town, would shrink the ground to a dot.
 const MAX_NEARBY_METERS = 3000;
 
-export interface OwnStand extends LatLng {
+export interface OwnStandPoint extends LatLng {
   name: string | null;
 }
 
 export interface HuntPoints {
-  ownStand: OwnStand | null;
+  ownStand: OwnStandPoint | null;
   meetingPoint: LatLng | null;
 }
 
@@ -28,10 +28,6 @@ export function getHuntPoints(
     },
     meetingPoint: hunt && getMeetingPosition(hunt),
   };
-}
-
-export function isSameLatLng(first: LatLng, second?: LatLng | null): boolean {
-  return first.lat === second?.lat && first.lng === second.lng;
 }
 
 /** Extends `bounds` to `point` if it is nearby. */

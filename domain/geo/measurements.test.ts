@@ -33,6 +33,25 @@ describe('getHectares', () => {
   it('adds parts and subtracts holes', () => {
     expect(getHectares(BOUNDARY)).toBeCloseTo(165.7, 1);
   });
+
+  it.each([
+    ['a repeated part', [[OUTER_RING], [OUTER_RING]], 94.7],
+    ['a reversed copy', [[OUTER_RING], [[...OUTER_RING].reverse()]], 94.7],
+    ['a part inside another', [[OUTER_RING], [HOLE]], 94.7],
+    ['a part that fills a hole', [[OUTER_RING, HOLE], [HOLE]], 94.7],
+    ['a track of two laps', [[[...OUTER_RING, ...OUTER_RING]]], 94.7],
+    [
+      'overlapping parts',
+      [[OUTER_RING], [buildSquare(-3.995, 40, 0.01)]],
+      142.1,
+    ],
+    ['adjacent parts', [[OUTER_RING], [buildSquare(-3.99, 40, 0.01)]], 189.4],
+  ])('counts the land of %s once', (_title, coordinates, expected) => {
+    expect(getHectares({type: 'MultiPolygon', coordinates})).toBeCloseTo(
+      expected,
+      1,
+    );
+  });
 });
 
 describe('getBoundingBox', () => {

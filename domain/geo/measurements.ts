@@ -5,6 +5,8 @@ import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import {distance} from '@turf/distance';
 import type {Geometry, Position} from 'geojson';
 import type {Boundary, BoundingBox, LatLng} from './coordinates';
+import {getCoveredAreaRatio} from './overlap';
+import {getParts} from './polygon';
 
 const SQUARE_METERS_PER_HECTARE = 10_000;
 
@@ -29,9 +31,14 @@ function normalizeDegrees(degrees: number): number {
   return ((degrees % 360) + 360) % 360;
 }
 
-/** Holes are subtracted. */
-export function getHectares(boundary: Boundary): number {
+/** Holes are subtracted, and overlapping land counts once for each part. */
+export function getGrossHectares(boundary: Boundary): number {
   return area(boundary) / SQUARE_METERS_PER_HECTARE;
+}
+
+/** Holes are subtracted, and overlapping land counts once. */
+export function getHectares(boundary: Boundary): number {
+  return getGrossHectares(boundary) * getCoveredAreaRatio(getParts(boundary));
 }
 
 /** Returns null when there is neither a boundary nor a point. */

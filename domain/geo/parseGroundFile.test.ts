@@ -149,6 +149,14 @@ describe('limits', () => {
     expect(code).toBe('damaged');
   });
 
+  it('refuses KMZ entries that exceed 600,000 XML elements together', () => {
+    const half = buildKml('<a/>'.repeat(300_000));
+
+    const code = getErrorCode(buildZip({'a.kml': half, 'b.kml': half}));
+
+    expect(code).toBe('tooManyElements');
+  });
+
   it('reads 2,000 stands', () => {
     const {stands} = parseText(
       buildGpx(buildWaypoint('A &amp; B').repeat(2000)),

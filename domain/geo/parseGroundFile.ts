@@ -1,5 +1,6 @@
 import {hasSignature} from './byteSignature';
 import {decodeText} from './ground-file/decodeText';
+import {ElementCounter} from './ground-file/ElementCounter';
 import {extractKmlEntries} from './ground-file/extractKmlEntries';
 import {
   GroundFileBuilder,
@@ -16,7 +17,11 @@ export type {GroundFile};
 const ZIP_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];
 const REPLACEMENT_CHARACTER = '\ufffd';
 
-function readDocument(bytes: Uint8Array, builder: GroundFileBuilder): void {
+function readDocument(
+  bytes: Uint8Array,
+  builder: GroundFileBuilder,
+  counter: ElementCounter,
+): void {
   const text = decodeText(bytes).trim();
   if (text === '') {
     throw new GroundFileError('emptyFile', 'document has no content');
@@ -24,7 +29,7 @@ function readDocument(bytes: Uint8Array, builder: GroundFileBuilder): void {
   if (/^(\{\s*["}]|\[\s*\{)/.test(text)) {
     readGeoJson(text, builder);
   } else if (text.startsWith('<')) {
-    const root = parseXml(text, ['gpx', ...KML_ROOT_TAGS]);
+    const root = parseXml(text, ['gpx', ...KML_ROOT_TAGS], counter);
     const readRoot = getTagName(root) === 'gpx' ? readGpx : readKml;
     readRoot(root, builder);
   } else {
@@ -61,7 +66,8 @@ export function parseGroundFile(bytes: Uint8Array): GroundFile {
   );
   const documents = isZip ? extractKmlEntries(bytes) : [bytes];
   const builder = new GroundFileBuilder();
-  documents.forEach(document => readDocument(document, builder));
+  const counter = new ElementCounter();
+  documents.forEach(document => readDocument(document, builder, counter));
   assertNamesDecoded(builder.result, documents);
   return builder.result;
 }

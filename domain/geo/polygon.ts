@@ -44,6 +44,13 @@ export function buildPolygon(rings: Position[][]): Polygon | null {
   };
 }
 
+/** Applies `buildPolygon` to each part, and omits those that enclose no area. */
+export function buildParts(parts: Position[][][]): Position[][][] {
+  return parts
+    .map(rings => buildPolygon(rings)?.coordinates)
+    .filter(rings => rings !== undefined);
+}
+
 /** Each part is an outer ring followed by its holes. */
 export function getParts(boundary: Boundary | null): Position[][][] {
   if (!boundary) {

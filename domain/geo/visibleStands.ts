@@ -10,7 +10,8 @@ import {
 
 // A phone rasterises each marker from a native view.
 const MAX_MARKER_COUNT = 80;
-const MIN_MARKER_SPACING = 28;
+// The diameter of a stand's marker, so that no two overlap.
+const MIN_MARKER_SPACING = 34;
 const SPACING_GROWTH = 1.25;
 
 // Markers just outside the screen are ready when a pan reveals them.

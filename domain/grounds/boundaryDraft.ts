@@ -2,6 +2,7 @@ import type {Position} from 'geojson';
 import {MAX_BOUNDARY_POINTS} from '../geo/combineBoundaries';
 import type {Boundary, LatLng} from '../geo/coordinates';
 import {
+  buildParts,
   buildPolygon,
   getParts,
   joinParts,
@@ -59,11 +60,7 @@ export function toBoundary(draft: BoundaryDraft): Boundary | null {
       parts.push([positions]);
     }
   }
-  return joinParts(
-    parts
-      .map(rings => buildPolygon(rings)?.coordinates)
-      .filter(rings => rings !== undefined),
-  );
+  return joinParts(buildParts(parts));
 }
 
 export function getVertices(draft: BoundaryDraft): Vertex[] {

@@ -1,12 +1,13 @@
 import type {Polygon, Position} from 'geojson';
 import {combineBoundaries} from '../geo/combineBoundaries';
 import type {LatLng} from '../geo/coordinates';
-import {
-  assertStandCount,
-  type GroundFile,
-  type ImportedStand,
+import type {
+  GroundFile,
+  ImportedStand,
 } from '../geo/ground-file/GroundFileBuilder';
-import {getHectares, isInsideBoundary} from '../geo/measurements';
+import {assertStandCount} from '../geo/GroundFileError';
+import {getGrossHectares, isInsideBoundary} from '../geo/measurements';
+import {getCoveredAreaRatio} from '../geo/overlap';
 import {getParts} from '../geo/polygon';
 import type {GroundGeometry, Stand} from './ground';
 import {mergeStands} from './stands';
@@ -18,9 +19,9 @@ const MAX_PREVIEW_RINGS = 50;
 
 export interface BoundaryCandidate {
   polygon: Polygon;
-  /** A coarse copy, for drawing and hit testing only. */
+  /** A coarse copy, for drawing, hit testing and measuring overlap. */
   outline: Polygon;
-  hectares: number;
+  grossHectares: number;
 }
 
 export interface ImportPreview {
@@ -62,9 +63,11 @@ export function createImportPreview({
         .slice(0, MAX_PREVIEW_RINGS)
         .map(ring => sampleRing(ring, maxStride)),
     },
-    hectares: getHectares(polygon),
+    grossHectares: getGrossHectares(polygon),
   }));
-  candidates.sort((first, second) => second.hectares - first.hectares);
+  candidates.sort(
+    (first, second) => second.grossHectares - first.grossHectares,
+  );
   return {candidates, stands};
 }
 
@@ -78,6 +81,20 @@ export function getDefaultChoice({
     keepsBoundary: false,
     keepsStands: true,
   };
+}
+
+/** Land that several candidates share counts once. */
+export function getCandidateHectares(
+  candidates: readonly BoundaryCandidate[],
+): number {
+  const grossHectares = candidates.reduce(
+    (sum, candidate) => sum + candidate.grossHectares,
+    0,
+  );
+  return (
+    grossHectares *
+    getCoveredAreaRatio(candidates.map(({outline}) => outline.coordinates))
+  );
 }
 
 /** The index of the smallest candidate that contains `position`. */

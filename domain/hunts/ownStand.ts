@@ -1,4 +1,4 @@
-import type {LatLng} from '../geo/coordinates';
+import {isSameLatLng, type LatLng} from '../geo/coordinates';
 import {getHuntStandPosition} from '../geo/huntStand';
 import type {Ground, Stand} from '../grounds/ground';
 import type {Hunt} from './hunt';
@@ -15,10 +15,6 @@ export function hasOwnStand({standLabel, standLat}: OwnStand): boolean {
   return standLabel !== null || standLat !== null;
 }
 
-export function isAtPosition(stand: Stand, position: LatLng | null): boolean {
-  return position?.lat === stand.lat && position.lng === stand.lng;
-}
-
 /**
  * Refers to `stand` by name, so that the hunt follows a later correction of its
  * position. A name that `ground` repeats also needs the pin.
@@ -28,7 +24,7 @@ export function chooseGroundStand(
   ground: Ground | undefined,
 ): OwnStand {
   const byName = {...NO_STAND, standLabel: stand.name};
-  return isAtPosition(stand, getHuntStandPosition(byName, ground))
+  return isSameLatLng(stand, getHuntStandPosition(byName, ground))
     ? byName
     : setStandPin(byName, stand);
 }

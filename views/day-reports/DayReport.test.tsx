@@ -1,4 +1,5 @@
 import {selectDayReports} from '../../store/dayReports';
+import {saveRecord} from '../../store/records';
 import {
   buildDayReport,
   buildHunt,
@@ -127,6 +128,17 @@ describe('photos', () => {
     expect((await saveReports(app))[0].photos).toEqual([
       app.records[1].photos[1],
     ]);
+  });
+
+  it('keeps the one that sync adds while the form is open', async () => {
+    const report = buildReport();
+    const app = await renderForm(report);
+    await app.fillField('Notas', 'Dos lances');
+    await app.run(() =>
+      app.store.dispatch(saveRecord({...report, photos: [buildJpegImage()]})),
+    );
+
+    expect((await saveReports(app))[0].photos).toHaveLength(1);
   });
 
   it('reads only thumbnails for the grid', async () => {

@@ -1,10 +1,10 @@
-import {useFormik} from 'formik';
 import {type ReactElement, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {TextField} from '../../components/forms/TextField';
+import {useRecordForm} from '../../components/forms/useRecordForm';
 import {useNavigation} from '../../helpers/navigation';
 import {selectDayReport} from '../../store/dayReports';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -12,7 +12,12 @@ import {selectHunt} from '../../store/hunts';
 import {createRecordId, saveRecord} from '../../store/records';
 import {selectToday} from '../../store/time';
 import {formatHuntDate} from '../hunts/formatHunt';
-import {dayReportSchema, toDayReportDraft, toFormValues} from './dayReportForm';
+import {
+  dayReportSchema,
+  EMPTY_VALUES,
+  toDayReportDraft,
+  toFormValues,
+} from './dayReportForm';
 import {messages} from './messages';
 import {PhotosField} from './PhotosField';
 import {TakesField} from './TakesField';
@@ -31,9 +36,9 @@ export function DayReportEdit({huntId, reportId}: Props): ReactElement {
   const [id] = useState(() => reportId ?? dispatch(createRecordId()));
   const hunt = useAppSelector(state => selectHunt(state, huntId));
   const report = useAppSelector(state => selectDayReport(state, id));
-  const [initialValues] = useState(() => toFormValues(report));
-  const form = useFormik({
-    initialValues,
+  const form = useRecordForm({
+    storedValues: report && toFormValues(report),
+    emptyValues: EMPTY_VALUES,
     validationSchema: dayReportSchema,
     async onSubmit(values) {
       await dispatch(saveRecord(toDayReportDraft(values, {id, huntId})));

@@ -16,12 +16,19 @@ export interface TakeValues {
   tagNumber: string;
 }
 
-export interface DayReportFormValues {
+interface DayReportFormValues {
   takes: TakeValues[];
   weather: string;
   notes: string;
   photos: PhotoDraft[];
 }
+
+export const EMPTY_VALUES: DayReportFormValues = {
+  takes: [],
+  weather: '',
+  notes: '',
+  photos: [],
+};
 
 /** Zero for text that is not a whole number. */
 export function parseCount(text: string | undefined): number {
@@ -60,16 +67,16 @@ export function addTake(takes: TakeValues[], species: string): TakeValues[] {
     : [...takes, {species, count: '1', tagNumber: ''}];
 }
 
-export function toFormValues(report?: DayReport): DayReportFormValues {
+export function toFormValues(report: DayReport): DayReportFormValues {
   return {
-    takes: (report?.takes ?? []).map(({species, count, tagNumber}) => ({
+    takes: report.takes.map(({species, count, tagNumber}) => ({
       species,
       count: String(count),
       tagNumber: tagNumber ?? '',
     })),
-    weather: report?.weather ?? '',
-    notes: report?.notes ?? '',
-    photos: report?.photos ?? [],
+    weather: report.weather ?? '',
+    notes: report.notes,
+    photos: report.photos,
   };
 }
 

@@ -1,5 +1,5 @@
 import {selectHunts} from '../../store/hunts';
-import {deleteRecord} from '../../store/records';
+import {deleteRecord, saveRecord} from '../../store/records';
 import {buildGround, buildHunt} from '../../test/support/builders';
 import {
   editGround,
@@ -104,6 +104,18 @@ it('saves the edits of a ground that was deleted meanwhile', async () => {
     name: 'Coto Renombrado',
     boundary: app.records[0].boundary,
   });
+});
+
+it('keeps the region that sync sets while the form is open', async () => {
+  const app = await editGround({region: null});
+  await app.fillField('Nombre', 'Coto Renombrado');
+  await app.run(() =>
+    app.store.dispatch(saveRecord({...app.records[0], region: 'ES-EX'})),
+  );
+
+  const ground = await saveGround(app);
+
+  expect(ground).toMatchObject({name: 'Coto Renombrado', region: 'ES-EX'});
 });
 
 it('says when the ground does not exist', async () => {

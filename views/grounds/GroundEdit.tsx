@@ -1,11 +1,11 @@
 import {type ReactElement, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
 import {RecordsGate} from '../../components/RecordsGate';
 import {Screen} from '../../components/Screen';
 import {selectGround} from '../../store/grounds';
 import {useAppSelector} from '../../store/hooks';
+import {DeletedRecordState} from '../hunts/DeletedRecordState';
 import {GroundForm} from './GroundForm';
 import {messages} from './messages';
 
@@ -17,7 +17,7 @@ interface Props {
 
 export function GroundEdit({groundId, onSaved}: Props): ReactElement {
   const {formatMessage} = useIntl();
-  const stored = useAppSelector(state => selectGround(state, groundId ?? ''));
+  const stored = useAppSelector(state => selectGround(state, groundId));
   // Retained, so that a deletion by sync does not discard the user's edits.
   const [edited, setEdited] = useState(stored);
   if (stored && stored !== edited) {
@@ -33,11 +33,7 @@ export function GroundEdit({groundId, onSaved}: Props): ReactElement {
         <Header variant="close" title={formatMessage(messages.editTitle)} />
       }>
       <RecordsGate kinds={['ground']}>
-        <EmptyState
-          icon="environment"
-          title={formatMessage(messages.missingTitle)}
-          message={formatMessage(messages.missingMessage)}
-        />
+        <DeletedRecordState title={formatMessage(messages.missingTitle)} />
       </RecordsGate>
     </Screen>
   );

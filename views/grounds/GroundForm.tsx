@@ -1,10 +1,10 @@
-import {useFormik} from 'formik';
 import {type ReactElement, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {SelectField} from '../../components/forms/SelectField';
 import {TextField} from '../../components/forms/TextField';
+import {useRecordForm} from '../../components/forms/useRecordForm';
 import {SectionTitle} from '../../components/SectionTitle';
 import {useDeletion} from '../../components/useDeletion';
 import type {Ground, GroundGeometry} from '../../domain/grounds/ground';
@@ -60,8 +60,9 @@ export function GroundForm({edited, onSaved}: Props): ReactElement {
     stands: edited?.stands ?? [],
     ...changes,
   };
-  const form = useFormik({
-    initialValues: {name: edited?.name ?? '', region: edited?.region ?? null},
+  const form = useRecordForm<Pick<Ground, 'name' | 'region'>>({
+    storedValues: edited && {name: edited.name, region: edited.region},
+    emptyValues: {name: '', region: null},
     validationSchema: nameSchema,
     async onSubmit({name, region}) {
       await dispatch(

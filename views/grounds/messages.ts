@@ -25,7 +25,6 @@ export const messages = createMessages('grounds', {
     'Se borran su límite, sus puestos y su mapa descargado. Sus cacerías y sus partes se conservan.',
   deleteFailed: 'No se ha podido borrar el coto',
   missingTitle: 'Este coto ya no existe',
-  missingMessage: 'Se ha borrado, quizá desde otro móvil.',
   done: 'Listo',
 });
 
@@ -130,6 +129,8 @@ export const fileErrorMessages = createMessages<GroundFileErrorCode>(
       'Es un archivo comprimido sin ningún KML dentro. Descomprímelo si trae un GPX o un GeoJSON; si es un shapefile, pídelo en KML.',
     tooManyStands:
       'El archivo trae más de {maxStands, number} puestos, el máximo de un coto. Pide uno con menos.',
+    tooManyElements:
+      'El archivo trae demasiados datos. Pide uno que traiga solo tu coto.',
     invalidEncoding:
       'Las letras del archivo, como las tildes y las eñes, no se pueden leer. Pide que lo guarden en UTF-8.',
     invalidCoordinates:

@@ -9,12 +9,11 @@ import {intl} from '../../i18n/intl';
 import {getRegionName} from '../../i18n/regions';
 import {selectCanWriteReport} from '../../store/dayReports';
 import {useAppSelector} from '../../store/hooks';
-import {
-  selectIsGroundDownloaded,
-  selectTileAreasStatus,
-} from '../../store/tileAreas';
+import type {MapStatus} from '../../store/tileCoverage';
 import {dayReportEditScreen} from '../day-reports/screens';
+import {MAP_STATUS_APPEARANCES} from '../map/mapStatusAppearances';
 import {mapDownloadScreen} from '../map/screens';
+import {useMapStatus} from '../map/useMapStatus';
 import {BadgeButton} from './BadgeButton';
 import {messages} from './messages';
 import {huntDetailScreen} from './screens';
@@ -37,21 +36,26 @@ function summarizeWarnings(warnings: DocumentWarning[]): string {
   }
 }
 
-function MapBadge({groundId}: {groundId: string}): ReactElement {
+function MapBadge({
+  groundId,
+  status,
+}: {
+  groundId: string;
+  status: MapStatus;
+}): ReactElement {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
-  const isDownloaded = useAppSelector(state =>
-    selectIsGroundDownloaded(state, groundId),
-  );
-  return isDownloaded ? (
+  const badgeProps = {
+    ...MAP_STATUS_APPEARANCES[status],
+    label: formatMessage(messages.mapStatus, {status}),
+  };
+  return status === 'ready' ? (
     <View style={styles.staticBadge}>
-      <Badge tone="success" label={formatMessage(messages.mapDownloaded)} />
+      <Badge {...badgeProps} />
     </View>
   ) : (
     <BadgeButton
-      tone="warning"
-      icon="cloud-download"
-      label={formatMessage(messages.mapNotDownloaded)}
+      {...badgeProps}
       onPress={() => navigation.open(mapDownloadScreen, {groundId})}
     />
   );
@@ -77,9 +81,9 @@ export function HuntBadges({
   const canWriteReport = useAppSelector(state =>
     selectCanWriteReport(state, hunt),
   );
-  const isMapStatusKnown = useAppSelector(selectTileAreasStatus) !== 'loading';
+  const mapStatus = useMapStatus(ground?.id);
   const showsWarnings = isUpcoming && warnings.length > 0;
-  const showsMap = isUpcoming && isMapStatusKnown && ground !== undefined;
+  const showsMap = isUpcoming && ground && mapStatus;
   if (!showsWarnings && !showsMap && !canWriteReport) {
     return null;
   }
@@ -100,7 +104,7 @@ export function HuntBadges({
           }
         />
       )}
-      {showsMap && <MapBadge groundId={ground.id} />}
+      {showsMap && <MapBadge groundId={ground.id} status={mapStatus} />}
       {canWriteReport && (
         <BadgeButton
           icon="edit"

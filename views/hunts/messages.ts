@@ -25,8 +25,8 @@ export const messages = createMessages('hunts', {
     'Revisa {count, plural, one {# documento} other {# documentos}}',
   setLicenceRegion: 'Indica la comunidad de tu licencia',
   addLicence: 'Añade tu licencia de {region}',
-  mapDownloaded: 'Mapa descargado',
-  mapNotDownloaded: 'Mapa sin descargar',
+  mapStatus:
+    '{status, select, ready {Mapa descargado} partial {Falta parte del mapa} downloading {Descargando el mapa} failed {Mapa incompleto} other {Mapa sin descargar}}',
 
   listTitle: 'Cacerías',
   emptyTitle: 'Tu temporada empieza aquí',
@@ -56,7 +56,7 @@ export const messages = createMessages('hunts', {
   choose: 'Elegir',
   change: 'Cambiar',
   showStandOnMap: 'Ver el puesto en el mapa',
-  downloadMap: 'Descarga el mapa',
+
   chooseAnotherGround: 'Elige otro para esta cacería',
   organiserRole: 'Organiza',
   organiserContact: 'Contacto del organizador',
@@ -84,6 +84,7 @@ export const messages = createMessages('hunts', {
   otherKind: 'Otra',
   date: 'Fecha',
   dateRequired: 'Elige el día de la cacería.',
+  dateAfterReport: 'Ya tiene parte, así que no puede ser en el futuro.',
   time: 'Hora',
   optionalFields: 'Lo demás es opcional',
   ground: 'Coto',

@@ -84,15 +84,20 @@ describe('in the detail', () => {
   });
 });
 
-it("says that the ground's map is downloaded", async () => {
+it.each([
+  ['Mapa descargado', 'ready', [-5, 39, -4, 40]],
+  ['Falta parte del mapa', 'ready', [-5, 39, -4.31, 40]],
+  ['Descargando el mapa', 'downloading', [-5, 39, -4, 40]],
+  ['Mapa incompleto', 'failed', [-5, 39, -4, 40]],
+])('shows "%s" for a %s area in %j', async (expected, state, bbox) => {
   const app = await renderHunt();
-  const payload = [{id: 'area-1', groundId: ground.id, state: 'ready'}];
+  const payload = [{id: 'area-1', groundId: ground.id, state, bbox}];
 
   await app.run(() =>
     app.store.dispatch({type: 'tileAreas/setAreas', payload}),
   );
 
-  expect(app.getByText('Mapa descargado')).toBeOnTheScreen();
+  expect(app.getByText(expected)).toBeOnTheScreen();
 });
 
 it('does not warn about a past hunt', async () => {

@@ -9,9 +9,7 @@ interface LinkedGround {
 }
 
 export function useGround(groundId: string | null): LinkedGround {
-  const ground = useAppSelector(state =>
-    groundId === null ? undefined : selectGround(state, groundId),
-  );
+  const ground = useAppSelector(state => selectGround(state, groundId));
   const isLoaded = useAppSelector(state => state.grounds.status === 'loaded');
   return {ground, isDeleted: isLoaded && groundId !== null && !ground};
 }

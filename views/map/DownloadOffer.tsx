@@ -20,11 +20,11 @@ import {useIsAppActive} from '../../helpers/useIsAppActive';
 import {intl} from '../../i18n/intl';
 import {formatByteSize} from '../../i18n/text';
 import {useServices} from '../../services/context';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectIsGroundDownloaded} from '../../store/tileAreas';
+import {useAppDispatch} from '../../store/hooks';
 import {startTileDownload} from '../../store/tileDownloads';
 import {DownloadBadge} from './DownloadBadge';
 import {downloadMessages as messages} from './messages';
+import {useMapStatus} from './useMapStatus';
 
 /** Read again on return to the app, where the user may have freed space. */
 function useFreeBytes(): number | null {
@@ -72,9 +72,8 @@ export function DownloadOffer({groundId, bounds}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const isConnected = useIsConnected();
   const freeBytes = useFreeBytes();
-  const isDownloaded = useAppSelector(state =>
-    selectIsGroundDownloaded(state, groundId),
-  );
+  const status = useMapStatus(groundId);
+  const isDownloaded = status === 'ready' || status === 'partial';
   const start = useAction(
     (region: TileRegion) => dispatch(startTileDownload(groundId, region)),
     formatMessage(messages.startFailed),
@@ -106,7 +105,7 @@ export function DownloadOffer({groundId, bounds}: Props): ReactElement {
         </View>
         {isDownloaded && (
           <View>
-            <DownloadBadge status="ready" />
+            <DownloadBadge status={status} />
           </View>
         )}
       </View>

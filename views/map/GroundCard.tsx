@@ -7,15 +7,14 @@ import {useIsConnected} from '../../components/map/useIsConnected';
 import {Touchable} from '../../components/Touchable';
 import type {MapSubject} from '../../domain/geo/mapSubject';
 import {useIsCompact} from '../../helpers/useIsCompact';
-import {useAppSelector} from '../../store/hooks';
-import {
-  selectDownloadStatus,
-  selectTileAreasStatus,
-} from '../../store/tileAreas';
 import {DownloadBadge} from './DownloadBadge';
 import {formatGroundSummary} from './groundSummary';
 import {messages} from './messages';
 import {MAX_OVERLAY_FONT_SCALE, useOverlayStyles} from './overlayStyles';
+import {useMapStatus} from './useMapStatus';
+
+/** A longer name needs the full width of the card. */
+const MAX_SHORT_NAME_LENGTH = 18;
 
 interface Props {
   subject: MapSubject;
@@ -31,12 +30,12 @@ export const GroundCard = memo(function GroundCardView({
   const overlayStyles = useOverlayStyles();
   const isCompact = useIsCompact();
   const isConnected = useIsConnected();
-  const status = useAppSelector(state =>
-    selectTileAreasStatus(state) === 'loading'
-      ? null
-      : selectDownloadStatus(state, ground?.id ?? ''),
-  );
-  const badge = ground && status && <DownloadBadge status={status} />;
+  const status = useMapStatus(ground?.id);
+  const name = ground?.name ?? hunt?.title ?? '';
+  const isBadgeBelow = isCompact || name.length > MAX_SHORT_NAME_LENGTH;
+  const lacksTiles =
+    !ground || (status !== null && !['ready', 'partial'].includes(status));
+  const badge = status && <DownloadBadge status={status} />;
 
   return (
     <View style={overlayStyles.card}>
@@ -49,7 +48,7 @@ export const GroundCard = memo(function GroundCardView({
             variant="bodyStrong"
             numberOfLines={isCompact ? 1 : 2}
             maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
-            {ground?.name ?? hunt?.title}
+            {name}
           </AppText>
           <View style={styles.details}>
             <AppText
@@ -60,13 +59,13 @@ export const GroundCard = memo(function GroundCardView({
                 ? formatGroundSummary(ground)
                 : formatMessage(messages.huntWithoutGround)}
             </AppText>
-            {isCompact && badge}
+            {isBadgeBelow && badge}
           </View>
         </View>
-        {!isCompact && badge && <View>{badge}</View>}
+        {!isBadgeBelow && badge && <View>{badge}</View>}
         <Icon name="down" size={16} />
       </Touchable>
-      {!isConnected && status && status !== 'ready' && (
+      {!isConnected && lacksTiles && (
         <View aria-live="polite" style={[overlayStyles.footer, styles.notice]}>
           <AppText
             variant="caption"

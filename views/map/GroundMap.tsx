@@ -7,19 +7,19 @@ import {Header} from '../../components/Header';
 import {RecordsGate} from '../../components/RecordsGate';
 import {Screen} from '../../components/Screen';
 import {getMapSubject} from '../../domain/geo/mapSubject';
+import {selectGrounds} from '../../store/grounds';
 import {useAppSelector} from '../../store/hooks';
 import {selectHunts} from '../../store/hunts';
 import {selectMapFocus} from '../../store/mapFocus';
 import type {RootState} from '../../store/store';
 import {selectToday} from '../../store/time';
-import {selectGroundsByName} from './groundSummary';
 import {messages} from './messages';
 import {SubjectMap} from './SubjectMap';
 import {useGroundPicker} from './useGroundPicker';
 
 const selectSubject = createSelector(
   [
-    selectGroundsByName,
+    selectGrounds,
     selectHunts,
     selectToday,
     (state: RootState) => selectMapFocus(state).focus,

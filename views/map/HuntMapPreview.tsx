@@ -17,7 +17,7 @@ function getSurroundingBounds({lat, lng}: LatLng): BoundingBox {
 /** Decorative: the rows beside it name the stand and open the map. */
 export function HuntMapPreview({hunt}: {hunt: Hunt}): ReactElement | null {
   const ground =
-    useAppSelector(state => selectGround(state, hunt.groundId ?? '')) ?? null;
+    useAppSelector(state => selectGround(state, hunt.groundId)) ?? null;
   const points = getHuntPoints(hunt, ground);
   const bounds = points.ownStand
     ? getSurroundingBounds(points.ownStand)

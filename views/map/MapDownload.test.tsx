@@ -1,7 +1,8 @@
 import {fireEvent} from '@testing-library/react-native';
 import {createFakeServices} from '../../dev/fakes/createFakeServices';
-import {deleteRecord} from '../../store/records';
+import {deleteRecord, saveRecord} from '../../store/records';
 import {buildGround} from '../../test/support/builders';
+import {buildSquare} from '../../test/support/geometry';
 import {renderApp} from '../../test/support/renderApp';
 import {serveTiles} from '../../test/support/tileServer';
 import {mapDownloadScreen, tileAreasScreen} from './screens';
@@ -67,8 +68,20 @@ describe('the download screen', () => {
     await app.press('Descargar');
 
     await app.press('Cancelar la descarga');
+    await app.answerDialog('Descartar');
 
     expect(await app.findByRole('button', {name: 'Descargar'})).toBeEnabled();
+  });
+
+  it('continues when the cancellation is not confirmed', async () => {
+    const app = await openDownload();
+    serveTiles(app.services.httpClient, () => 'pending');
+    await app.press('Descargar');
+
+    await app.press('Cancelar la descarga');
+    await app.answerDialog('Conservarla');
+
+    expect(app.getByText('Descargando… 0 %')).toBeOnTheScreen();
   });
 
   it('completes a failed download on retry', async () => {
@@ -105,6 +118,24 @@ describe('the list of areas', () => {
 
     expect(app.getByText('2,7 MB · 15 de enero')).toBeOnTheScreen();
   });
+
+  it.each([
+    ['boundary', {boundary: buildSquare(-4.32, 39.4, 0.1)}],
+    ['stands', {stands: [{name: '1', lat: 39.5, lng: -4.31}]}],
+  ])(
+    'says when the area does not cover the changed %s',
+    async (_field, changes) => {
+      const app = await openListAfterDownload();
+
+      await app.run(() =>
+        app.store.dispatch(saveRecord({...GROUND, ...changes})),
+      );
+
+      expect(
+        app.getByText('El mapa descargado no cubre todo el coto.'),
+      ).toBeOnTheScreen();
+    },
+  );
 
   it('lists the ground as not downloaded once its area is deleted', async () => {
     const app = await openListAfterDownload();

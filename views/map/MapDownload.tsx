@@ -9,7 +9,9 @@ import {useNavigation} from '../../helpers/navigation';
 import {useServices} from '../../services/context';
 import {selectGround} from '../../store/grounds';
 import {useAppSelector} from '../../store/hooks';
+import {messages as groundMessages} from '../grounds/messages';
 import {groundEditScreen} from '../grounds/screens';
+import {DeletedRecordState} from '../hunts/DeletedRecordState';
 import {AreaSelection} from './AreaSelection';
 import {DownloadsUnavailable} from './DownloadsUnavailable';
 import {downloadMessages, messages} from './messages';
@@ -28,27 +30,36 @@ export function MapDownload({groundId}: {groundId: string}): ReactElement {
     return <AreaSelection ground={ground} presetBounds={presetBounds} />;
   }
 
-  const cause = ground ? 'unlocated' : 'deletedGround';
+  function renderCause(): ReactElement {
+    if (!isAvailable) {
+      return <DownloadsUnavailable />;
+    }
+    if (!ground) {
+      return (
+        <DeletedRecordState
+          title={formatMessage(groundMessages.missingTitle)}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="compass"
+        title={formatMessage(downloadMessages.unlocatedTitle)}
+        message={formatMessage(downloadMessages.unlocatedMessage)}>
+        <Button
+          label={formatMessage(messages.editGround)}
+          onPress={() => navigation.open(groundEditScreen, {groundId})}
+        />
+      </EmptyState>
+    );
+  }
+
   return (
     <Screen
       header={
         <Header variant="close" title={formatMessage(downloadMessages.title)} />
       }>
-      {isAvailable ? (
-        <EmptyState
-          icon="compass"
-          title={formatMessage(downloadMessages[`${cause}Title`])}
-          message={formatMessage(downloadMessages[`${cause}Message`])}>
-          {ground && (
-            <Button
-              label={formatMessage(messages.editGround)}
-              onPress={() => navigation.open(groundEditScreen, {groundId})}
-            />
-          )}
-        </EmptyState>
-      ) : (
-        <DownloadsUnavailable />
-      )}
+      {renderCause()}
     </Screen>
   );
 }

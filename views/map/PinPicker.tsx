@@ -7,18 +7,17 @@ import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
 import {GroundMapView} from '../../components/map/GroundMapView';
 import {PositionButton} from '../../components/map/PositionButton';
-import {useIsConnected} from '../../components/map/useIsConnected';
+import {useHasTerrain} from '../../components/map/useHasTerrain';
 import type {MapController} from '../../components/map/useMapCamera';
 import {usePosition} from '../../components/map/usePosition';
 import {Screen} from '../../components/Screen';
+import {useCloseAndRun} from '../../components/sheets/useCloseAndRun';
 import type {LatLng} from '../../domain/geo/coordinates';
 import {getPointBounds} from '../../domain/geo/mapPoints';
 import type {Ground} from '../../domain/grounds/ground';
-import {useNavigation} from '../../helpers/navigation';
 import {lightTheme} from '../../helpers/theme';
 import {selectGround} from '../../store/grounds';
 import {useAppSelector} from '../../store/hooks';
-import {selectIsGroundDownloaded} from '../../store/tileAreas';
 import {formatDistance} from './formatDistance';
 import {MapHint} from './MapHint';
 import {MapPanel} from './MapPanel';
@@ -67,18 +66,12 @@ export function PinPicker({
   onPick,
 }: Props): ReactElement {
   const {formatMessage} = useIntl();
-  const navigation = useNavigation();
+  const closeAndRun = useCloseAndRun();
   const mapRef = useRef<MapController>(null);
-  const hasPickedRef = useRef(false);
   const [center, setCenter] = useState(initialPosition);
   const {status, position} = usePosition();
-  const storedGround = useAppSelector(state =>
-    selectGround(state, groundId ?? ''),
-  );
-  const isDownloaded = useAppSelector(state =>
-    selectIsGroundDownloaded(state, groundId ?? ''),
-  );
-  const hasTerrain = useIsConnected() || isDownloaded;
+  const storedGround = useAppSelector(state => selectGround(state, groundId));
+  const hasTerrain = useHasTerrain(groundId);
 
   const ground = draft ? {...draft, id: groundId ?? undefined} : storedGround;
 
@@ -93,12 +86,8 @@ export function PinPicker({
     }
   }, [position]);
 
-  async function pickPosition({lat, lng}: LatLng): Promise<void> {
-    if (!hasPickedRef.current) {
-      hasPickedRef.current = true;
-      await navigation.close();
-      onPick({lat, lng});
-    }
+  function pickPosition({lat, lng}: LatLng): void {
+    closeAndRun(() => onPick({lat, lng}));
   }
 
   const footer = (

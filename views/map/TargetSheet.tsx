@@ -1,11 +1,11 @@
-import {type ReactElement, useRef} from 'react';
+import {type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {FlatList} from 'react-native';
 import {ListRow} from '../../components/ListRow';
 import {SelectionMark} from '../../components/SelectionMark';
 import {Sheet} from '../../components/sheets/Sheet';
+import {useCloseAndRun} from '../../components/sheets/useCloseAndRun';
 import type {LatLng} from '../../domain/geo/coordinates';
-import {useNavigation} from '../../helpers/navigation';
 import {formatCourse} from './formatDistance';
 import {messages} from './messages';
 import type {Target, TargetId} from './targets';
@@ -25,16 +25,7 @@ export function TargetSheet({
   onSelect,
 }: Props): ReactElement {
   const {formatMessage} = useIntl();
-  const navigation = useNavigation();
-  const hasSelectedRef = useRef(false);
-
-  function selectTarget(target: Target): void {
-    if (!hasSelectedRef.current) {
-      hasSelectedRef.current = true;
-      onSelect(target);
-      navigation.close();
-    }
-  }
+  const closeAndRun = useCloseAndRun();
 
   return (
     <Sheet title={formatMessage(messages.targetsTitle)}>
@@ -49,7 +40,7 @@ export function TargetSheet({
             role="radio"
             aria-checked={item.id === selectedId}
             trailing={<SelectionMark isSelected={item.id === selectedId} />}
-            onPress={() => selectTarget(item)}
+            onPress={() => closeAndRun(() => onSelect(item))}
           />
         )}
       />

@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {useDeletion} from '../../components/useDeletion';
 import {toCalendarDate} from '../../domain/calendarDate';
+import {useNavigation} from '../../helpers/navigation';
 import {formatLongDate} from '../../i18n/dates';
 import {formatByteSize, joinDetails} from '../../i18n/text';
 import {selectGround} from '../../store/grounds';
@@ -17,12 +19,16 @@ import {
 } from '../../store/tileAreas';
 import {selectToday} from '../../store/time';
 import {downloadMessages as messages} from './messages';
+import {mapDownloadScreen} from './screens';
 import {UnfinishedArea} from './UnfinishedArea';
+import {useMapStatus} from './useMapStatus';
 
 /** A ground's stored area, its unfinished download, or both. */
 export function TileAreaCard({groundId}: {groundId: string}): ReactElement {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isPartial = useMapStatus(groundId) === 'partial';
   const today = useAppSelector(selectToday);
   const readyArea = useAppSelector(state => selectReadyArea(state, groundId));
   const unfinishedArea = useAppSelector(state =>
@@ -48,7 +54,7 @@ export function TileAreaCard({groundId}: {groundId: string}): ReactElement {
   return (
     <Card>
       <ListRow
-        icon={readyArea ? 'check-circle' : 'cloud-download'}
+        icon={readyArea && !isPartial ? 'check-circle' : 'cloud-download'}
         title={name}
         subtitle={joinDetails([
           sizeBytes > 0 && size,
@@ -69,6 +75,17 @@ export function TileAreaCard({groundId}: {groundId: string}): ReactElement {
           )
         }
       />
+      {isPartial && !unfinishedArea && (
+        <View style={styles.download}>
+          <Banner
+            tone="warning"
+            icon="cloud-download"
+            title={formatMessage(messages.update)}
+            message={formatMessage(messages.partialMessage)}
+            onPress={() => navigation.open(mapDownloadScreen, {groundId})}
+          />
+        </View>
+      )}
       {unfinishedArea && (
         <View style={styles.download}>
           <UnfinishedArea area={unfinishedArea} />

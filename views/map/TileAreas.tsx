@@ -14,6 +14,7 @@ import {useNavigation} from '../../helpers/navigation';
 import {commonMessages} from '../../i18n/commonMessages';
 import {formatByteSize} from '../../i18n/text';
 import {useServices} from '../../services/context';
+import {selectGrounds} from '../../store/grounds';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
   reloadTileAreas,
@@ -23,7 +24,7 @@ import {
 } from '../../store/tileAreas';
 import {groundEditScreen} from '../grounds/screens';
 import {DownloadsUnavailable} from './DownloadsUnavailable';
-import {formatGroundSummary, selectGroundsByName} from './groundSummary';
+import {formatGroundSummary} from './groundSummary';
 import {
   downloadMessages as messages,
   messages as mapMessages,
@@ -52,7 +53,7 @@ function AreaList(): ReactElement {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
   const isAvailable = useServices().buildSettings.tileUrlTemplate !== null;
-  const grounds = useAppSelector(selectGroundsByName);
+  const grounds = useAppSelector(selectGrounds);
   const areas = useAppSelector(selectTileAreas);
   const downloadedBytes = useAppSelector(selectDownloadedBytes);
 

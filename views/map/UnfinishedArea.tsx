@@ -7,6 +7,7 @@ import type {TileArea} from '../../domain/geo/tileArea';
 import {MAX_TILE_AREA_BYTES} from '../../domain/geo/tiles';
 import {useIsScreenVisible} from '../../helpers/navigation';
 import {useAction} from '../../helpers/useAction';
+import {useDialogs} from '../../helpers/useDialogs';
 import {commonMessages} from '../../i18n/commonMessages';
 import {formatByteSize} from '../../i18n/text';
 import {useServices} from '../../services/context';
@@ -85,6 +86,7 @@ function FailedDownload({area: {groundId, failure}}: Props): ReactElement {
 export function UnfinishedArea({area}: Props): ReactElement {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
+  const dialogs = useDialogs();
   const discard = useAction(
     // An update that finishes first has replaced the previous area, so it stays.
     () =>
@@ -93,6 +95,19 @@ export function UnfinishedArea({area}: Props): ReactElement {
       ),
     formatMessage(messages.deleteFailed),
   );
+  // The button takes the place of "Descargar", so a double tap reaches it.
+  const confirmDiscard = useAction(async () => {
+    const isConfirmed = await dialogs.confirm({
+      title: formatMessage(messages.discardTitle),
+      message: formatMessage(messages.discardMessage),
+      confirmLabel: formatMessage(messages.confirmDiscard),
+      cancelLabel: formatMessage(messages.keep),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await discard.run();
+    }
+  }, formatMessage(messages.deleteFailed));
   const isRunning = area.state === 'downloading';
 
   return (
@@ -103,7 +118,7 @@ export function UnfinishedArea({area}: Props): ReactElement {
         variant={isRunning ? 'secondary' : 'text'}
         label={formatMessage(isRunning ? messages.cancel : messages.discard)}
         isLoading={discard.isRunning}
-        onPress={discard.run}
+        onPress={confirmDiscard.run}
       />
     </>
   );

@@ -46,6 +46,7 @@ export const messages = createMessages('map', {
 export const downloadMessages = createMessages('mapDownload', {
   title: 'Descargar el mapa',
   ready: 'Descargado',
+  partial: 'Falta una parte',
   downloading: 'Descargando',
   failed: 'Incompleto',
   missing: 'Sin descargar',
@@ -53,8 +54,6 @@ export const downloadMessages = createMessages('mapDownload', {
   unavailableTitle: 'Descargas no disponibles',
   unavailableMessage:
     'Esta versión de Morral no puede guardar mapas. Sin cobertura seguirás viendo el límite, los puestos y tu posición.',
-  deletedGroundTitle: 'Este coto ya no existe',
-  deletedGroundMessage: 'Se ha borrado, quizá desde otro móvil.',
   unlocatedTitle: 'Falta situar el coto',
   unlocatedMessage:
     'Dibuja su límite o añade un puesto para saber qué zona descargar.',
@@ -83,6 +82,11 @@ export const downloadMessages = createMessages('mapDownload', {
   progressHint: 'Deja Morral abierto hasta que termine.',
   cancel: 'Cancelar la descarga',
   discard: 'Descartar la descarga',
+  discardTitle: '¿Descartar la descarga?',
+  discardMessage: 'Se pierde lo que llevas descargado.',
+  confirmDiscard: 'Descartar',
+  keep: 'Conservarla',
+  partialMessage: 'El mapa descargado no cubre todo el coto.',
   completedTitle: 'Mapa descargado',
   completedMessage: 'Ocupa {size}. Ya puedes usarlo sin cobertura.',
   done: 'Listo',

@@ -3,12 +3,12 @@ import {
   formatOwnStandName,
   formatStandName,
 } from '../../components/map/standNames';
-import type {LatLng} from '../../domain/geo/coordinates';
-import {type HuntPoints, isSameLatLng} from '../../domain/geo/mapPoints';
+import {isSameLatLng, type LatLng} from '../../domain/geo/coordinates';
+import type {HuntPoints} from '../../domain/geo/mapPoints';
 import type {HuntTarget} from '../../domain/geo/mapSubject';
 import type {Stand} from '../../domain/grounds/ground';
+import {compareNames} from '../../domain/grounds/sortByName';
 import {intl} from '../../i18n/intl';
-import {nameCollator} from './groundSummary';
 
 /** A point of the hunt, or the index of one of the ground's stands. */
 export type TargetId = HuntTarget | number;
@@ -39,6 +39,6 @@ export function getTargets(
   const standTargets = stands
     .map((stand, id) => ({...stand, id, label: formatStandName(stand.name)}))
     .filter(stand => !isSameLatLng(stand, ownStand))
-    .sort((first, second) => nameCollator.compare(first.label, second.label));
+    .sort((first, second) => compareNames(first.label, second.label));
   return [...huntTargets.filter(target => target !== null), ...standTargets];
 }

@@ -1,15 +1,17 @@
 import {useIntl} from 'react-intl';
+import {shallowEqual} from 'react-redux';
 import {menuSheet} from '../../components/screens';
 import type {MenuItem} from '../../components/sheets/MenuSheet';
 import type {Ground} from '../../domain/grounds/ground';
 import {useNavigation} from '../../helpers/navigation';
 import {joinDetails} from '../../i18n/text';
+import {selectGrounds} from '../../store/grounds';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {setMapFocus} from '../../store/mapFocus';
-import {selectTileAreas} from '../../store/tileAreas';
+import {selectMapStatus} from '../../store/tileCoverage';
 import {selectToday} from '../../store/time';
 import {groundEditScreen} from '../grounds/screens';
-import {formatGroundSummary, selectGroundsByName} from './groundSummary';
+import {formatGroundSummary} from './groundSummary';
 import {downloadMessages, messages} from './messages';
 
 interface GroundPicker {
@@ -23,8 +25,11 @@ export function useGroundPicker(current: Ground | null): GroundPicker {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const date = useAppSelector(selectToday);
-  const grounds = useAppSelector(selectGroundsByName);
-  const areas = useAppSelector(selectTileAreas);
+  const grounds = useAppSelector(selectGrounds);
+  const statuses = useAppSelector(
+    state => grounds.map(({id}) => selectMapStatus(state, id)),
+    shallowEqual,
+  );
 
   function showGround(groundId: string): void {
     dispatch(setMapFocus({date, groundId}));
@@ -34,15 +39,12 @@ export function useGroundPicker(current: Ground | null): GroundPicker {
     navigation.open(groundEditScreen, {onSaved: showGround});
   }
 
-  function getGroundItem(ground: Ground): MenuItem {
-    const isReady = areas.some(
-      area => area.groundId === ground.id && area.state === 'ready',
-    );
+  function getGroundItem(ground: Ground, index: number): MenuItem {
     return {
       label: ground.name,
       detail: joinDetails([
         formatGroundSummary(ground),
-        formatMessage(downloadMessages[isReady ? 'ready' : 'missing']),
+        formatMessage(downloadMessages[statuses[index]]),
       ]),
       isSelected: ground.id === current?.id,
       onPress: () => showGround(ground.id),

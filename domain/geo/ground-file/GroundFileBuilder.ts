@@ -1,6 +1,6 @@
 import type {Polygon, Position} from 'geojson';
 import type {LatLng} from '../coordinates';
-import {GroundFileError, MAX_STAND_COUNT} from '../GroundFileError';
+import {assertStandCount} from '../GroundFileError';
 import {buildPolygon, isRing} from '../polygon';
 
 export interface ImportedStand extends LatLng {
@@ -10,15 +10,6 @@ export interface ImportedStand extends LatLng {
 export interface GroundFile {
   boundaries: Polygon[];
   stands: ImportedStand[];
-}
-
-export function assertStandCount(standCount: number): void {
-  if (standCount > MAX_STAND_COUNT) {
-    throw new GroundFileError(
-      'tooManyStands',
-      `standCount exceeds MAX_STAND_COUNT ${MAX_STAND_COUNT}`,
-    );
-  }
 }
 
 /** Turns the WGS84 geometries of any format into boundaries and stands. */

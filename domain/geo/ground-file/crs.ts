@@ -10,15 +10,26 @@ export type PositionConverter = (x: number, y: number) => Position;
 // WGS84, ETRS89, REGCAN95 and NAD83 agree within about a metre.
 const GEOGRAPHIC_EPSG_CODES = [4326, 4979, 4258, 4937, 4081, 4269];
 
-const GRS80_UTM_ZONES_BY_EPSG_CODE: Partial<Record<number, number>> = {
+const GRS80 = '+ellps=GRS80';
+// The transformation EPSG:1633 for mainland Spain. The shift is about 230 m.
+const ED50 = '+ellps=intl +towgs84=-131,-100.3,-163.4,-1.244,-0.02,-1.144,9.39';
+
+// proj4 itself defines Web Mercator and the WGS84 UTM zones.
+const DEFINITIONS_BY_EPSG_CODE: Partial<Record<number, string>> = {
   // ETRS89
-  25828: 28,
-  25829: 29,
-  25830: 30,
-  25831: 31,
+  25828: `+proj=utm +zone=28 ${GRS80}`,
+  25829: `+proj=utm +zone=29 ${GRS80}`,
+  25830: `+proj=utm +zone=30 ${GRS80}`,
+  25831: `+proj=utm +zone=31 ${GRS80}`,
   // REGCAN95, the official system of the Canary Islands
-  4082: 27,
-  4083: 28,
+  4082: `+proj=utm +zone=27 ${GRS80}`,
+  4083: `+proj=utm +zone=28 ${GRS80}`,
+  // ED50, which Spanish maps used before ETRS89
+  4230: `+proj=longlat ${ED50}`,
+  23028: `+proj=utm +zone=28 ${ED50}`,
+  23029: `+proj=utm +zone=29 ${ED50}`,
+  23030: `+proj=utm +zone=30 ${ED50}`,
+  23031: `+proj=utm +zone=31 ${ED50}`,
 };
 
 const MAX_CRS_NAME_LENGTH = 200;
@@ -63,17 +74,15 @@ function createConverter(epsgCode: number): PositionConverter | null {
       return toGeographicPosition(x, y);
     };
   }
-  const zone = GRS80_UTM_ZONES_BY_EPSG_CODE[epsgCode];
-  // proj4 itself defines Web Mercator and the WGS84 UTM zones.
-  if (zone === undefined && !proj4.defs(`EPSG:${epsgCode}`)) {
+  const definition = DEFINITIONS_BY_EPSG_CODE[epsgCode];
+  if (definition === undefined && !proj4.defs(`EPSG:${epsgCode}`)) {
     return null;
   }
-  const projection = proj4(
-    zone ? `+proj=utm +zone=${zone} +ellps=GRS80` : `EPSG:${epsgCode}`,
-    'WGS84',
-  );
+  const projection = proj4(definition ?? `EPSG:${epsgCode}`, 'WGS84');
+  const expectsDegrees = definition?.startsWith('+proj=longlat') ?? false;
   return (x, y) => {
-    if (Math.abs(x) <= 180 && Math.abs(y) <= 90) {
+    const isInDegrees = Math.abs(x) <= 180 && Math.abs(y) <= 90;
+    if (isInDegrees !== expectsDegrees) {
       throw createMismatchError(epsgCode, [x, y]);
     }
     const converted = projection.forward({x, y});

@@ -1,6 +1,6 @@
 import {XMLParser, type X2jOptions} from 'fast-xml-parser';
 import {GroundFileError} from '../GroundFileError';
-import {assertStandCount} from './GroundFileBuilder';
+import type {ElementCounter} from './ElementCounter';
 
 const ATTRIBUTES_KEY = ':@';
 const TEXT_KEY = '#text';
@@ -24,8 +24,6 @@ const RAW_TAGS = [
   'ExtendedData',
   'Style',
 ];
-
-const STAND_TAGS = ['wpt', 'Point'];
 
 const PARSER_OPTIONS: X2jOptions = {
   preserveOrder: true,
@@ -89,12 +87,14 @@ export function getChildText(node: XmlNode, tagName: string): string | null {
 }
 
 /** Returns the root element, whose tag name is one of `rootTagNames`. */
-export function parseXml(text: string, rootTagNames: string[]): XmlNode {
-  let standCount = 0;
+export function parseXml(
+  text: string,
+  rootTagNames: string[],
+  counter: ElementCounter,
+): XmlNode {
   let isRootChecked = false;
   const elements = parseNodes(`${text}<${SENTINEL_TAG}/>`, {
     stopNodes: RAW_TAGS.map(tagName => `..${tagName}`),
-    // Checking during the parse refuses a large file without reading it all.
     updateTag: tagName => {
       if (!isRootChecked && !rootTagNames.includes(tagName)) {
         throw new GroundFileError(
@@ -103,9 +103,7 @@ export function parseXml(text: string, rootTagNames: string[]): XmlNode {
         );
       }
       isRootChecked = true;
-      if (STAND_TAGS.includes(tagName)) {
-        assertStandCount(++standCount);
-      }
+      counter.countElement(tagName);
       return tagName;
     },
   }).filter(node => !(TEXT_KEY in node));

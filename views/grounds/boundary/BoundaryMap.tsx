@@ -4,7 +4,7 @@ import {useWindowDimensions} from 'react-native';
 import {GroundMapView} from '../../../components/map/GroundMapView';
 import {mapColors} from '../../../components/map/mapColors';
 import {PositionButton} from '../../../components/map/PositionButton';
-import {useIsConnected} from '../../../components/map/useIsConnected';
+import {useHasTerrain} from '../../../components/map/useHasTerrain';
 import type {MapController} from '../../../components/map/useMapCamera';
 import {usePosition} from '../../../components/map/usePosition';
 import {MAX_BOUNDARY_POINTS} from '../../../domain/geo/combineBoundaries';
@@ -18,8 +18,6 @@ import {
 } from '../../../domain/grounds/boundaryDraft';
 import {useDialogs} from '../../../helpers/useDialogs';
 import type {MapMarker, MapPadding} from '../../../services/map';
-import {useAppSelector} from '../../../store/hooks';
-import {selectIsGroundDownloaded} from '../../../store/tileAreas';
 import {MapHint} from '../../map/MapHint';
 import type {GeometryEditorProps} from '../GeometryCard';
 import {boundaryMessages as messages} from '../messages';
@@ -43,10 +41,7 @@ export function BoundaryMap({ground, editor}: Props): ReactElement {
   const mapRef = useRef<MapController>(null);
   const [camera, setCamera] = useState<Camera | null>(null);
   const {position} = usePosition();
-  const isDownloaded = useAppSelector(state =>
-    selectIsGroundDownloaded(state, ground.id),
-  );
-  const hasTerrain = useIsConnected() || isDownloaded;
+  const hasTerrain = useHasTerrain(ground.id);
   const visible = useMemo(
     () =>
       camera

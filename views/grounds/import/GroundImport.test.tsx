@@ -117,6 +117,16 @@ it('adds the boundary that is pressed on the map', async () => {
   });
 });
 
+it('counts the land of overlapping boundaries once', async () => {
+  const app = await previewFile(
+    toGeoJson([buildSquare(-4, 40, 0.01), buildSquare(-3.995, 40, 0.01)]),
+  );
+
+  await app.press('Elegir todas');
+
+  expect(app.getByText('142 ha · 2 zonas')).toBeVisible();
+});
+
 it('cannot import with nothing chosen', async () => {
   const app = await previewFile(toGeoJson([LARGE]));
 

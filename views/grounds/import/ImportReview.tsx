@@ -11,6 +11,7 @@ import {MAX_STAND_COUNT} from '../../../domain/geo/GroundFileError';
 import {getBoundingBox} from '../../../domain/geo/measurements';
 import {
   type BoundaryCandidate,
+  getCandidateHectares,
   getDefaultChoice,
   getResultingStands,
   type ImportPreview,
@@ -67,9 +68,8 @@ export function ImportReview({preview, ...editorProps}: Props): ReactElement {
     if (!hasChoice) {
       return formatMessage(importMessages.nothingChosen);
     }
-    const hectares = [...candidateIndexes].reduce(
-      (total, index) => total + preview.candidates[index].hectares,
-      0,
+    const hectares = getCandidateHectares(
+      [...candidateIndexes].map(index => preview.candidates[index]),
     );
     return joinDetails([
       hasCandidates && describeArea(hectares, candidateIndexes.size),
@@ -79,9 +79,10 @@ export function ImportReview({preview, ...editorProps}: Props): ReactElement {
   }
 
   function renderCandidate(
-    {polygon, outline, hectares}: BoundaryCandidate,
+    candidate: BoundaryCandidate,
     index: number,
   ): ReactElement {
+    const {polygon, outline} = candidate;
     const isSelected = candidateIndexes.has(index);
     const holeCount = polygon.coordinates.length - 1;
     return (
@@ -95,7 +96,7 @@ export function ImportReview({preview, ...editorProps}: Props): ReactElement {
             ? formatMessage(importMessages.holeCount, {count: holeCount})
             : null
         }
-        value={formatHectares(hectares)}
+        value={formatHectares(getCandidateHectares([candidate]))}
         trailing={null}
         onPress={() => {
           toggleCandidate(index);

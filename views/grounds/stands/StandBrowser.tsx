@@ -5,13 +5,13 @@ import {LabeledInput} from '../../../components/forms/TextField';
 import {ListRow} from '../../../components/ListRow';
 import {GroundMapView} from '../../../components/map/GroundMapView';
 import {formatStandName} from '../../../components/map/standNames';
-import {SectionTitle} from '../../../components/SectionTitle';
 import {isInsideBoundary} from '../../../domain/geo/measurements';
 import type {Stand} from '../../../domain/grounds/ground';
+import {sortByName} from '../../../domain/grounds/sortByName';
 import {searchStands} from '../../../domain/grounds/stands';
 import type {GeometryEditorProps} from '../GeometryCard';
 import {MapAndList} from '../MapAndList';
-import {messages, standMessages} from '../messages';
+import {standMessages} from '../messages';
 
 const MIN_SEARCHABLE_COUNT = 9;
 
@@ -23,7 +23,11 @@ export function StandBrowser({ground, onStandPress}: Props): ReactElement {
   const {formatMessage} = useIntl();
   const {boundary, stands} = ground;
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchStands(stands, query), [stands, query]);
+  const matches = useMemo(
+    () => sortByName(searchStands(stands, query)),
+    [stands, query],
+  );
+  const isSearchable = stands.length >= MIN_SEARCHABLE_COUNT || query !== '';
 
   return (
     <MapAndList
@@ -38,20 +42,15 @@ export function StandBrowser({ground, onStandPress}: Props): ReactElement {
       }
       items={matches}
       ListHeaderComponent={
-        <>
-          {(stands.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
-            <LabeledInput
-              label={formatMessage(standMessages.search)}
-              value={query}
-              autoCorrect={false}
-              returnKeyType="search"
-              onChangeText={setQuery}
-            />
-          )}
-          <SectionTitle>
-            {formatMessage(messages.standCount, {count: matches.length})}
-          </SectionTitle>
-        </>
+        isSearchable ? (
+          <LabeledInput
+            label={formatMessage(standMessages.search)}
+            value={query}
+            autoCorrect={false}
+            returnKeyType="search"
+            onChangeText={setQuery}
+          />
+        ) : null
       }
       ListEmptyComponent={
         <AppText color="textSecondary">
@@ -60,7 +59,6 @@ export function StandBrowser({ground, onStandPress}: Props): ReactElement {
       }
       renderRow={stand => (
         <ListRow
-          icon="environment"
           title={formatStandName(stand.name)}
           subtitle={
             boundary && !isInsideBoundary(stand, boundary)

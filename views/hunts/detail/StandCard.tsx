@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
@@ -11,12 +12,12 @@ import type {OwnStand} from '../../../domain/hunts/ownStand';
 import {useNavigation} from '../../../helpers/navigation';
 import {useAction} from '../../../helpers/useAction';
 import {getRegionName} from '../../../i18n/regions';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {useAppDispatch} from '../../../store/hooks';
 import {saveOwnStand} from '../../../store/hunts';
-import {selectDownloadStatus} from '../../../store/tileAreas';
 import {DownloadBadge} from '../../map/DownloadBadge';
 import {HuntMapPreview} from '../../map/HuntMapPreview';
 import {mapDownloadScreen} from '../../map/screens';
+import {useMapStatus} from '../../map/useMapStatus';
 import {useShowHuntOnMap} from '../../map/useShowHuntOnMap';
 import {formatOwnStand} from '../formatHunt';
 import {messages} from '../messages';
@@ -33,28 +34,27 @@ function GroundRow({
   isUpcoming,
   ground,
 }: Props & {ground: Ground}): ReactElement {
-  const {formatMessage} = useIntl();
   const navigation = useNavigation();
   const showHuntOnMap = useShowHuntOnMap();
-  const status = useAppSelector(state =>
-    selectDownloadStatus(state, ground.id),
-  );
+  const status = useMapStatus(ground.id);
   const needsDownload = isUpcoming && status !== 'ready';
-  const regionName = ground.region && getRegionName(ground.region);
+
   return (
     <ListRow
       icon="compass"
       title={ground.name}
-      subtitle={
-        needsDownload ? formatMessage(messages.downloadMap) : regionName
-      }
-      badge={isUpcoming && <DownloadBadge status={status} />}
+      subtitle={ground.region && getRegionName(ground.region)}
       onPress={() =>
         needsDownload
           ? navigation.open(mapDownloadScreen, {groundId: ground.id})
           : showHuntOnMap(hunt, 'stand')
-      }
-    />
+      }>
+      {isUpcoming && status && (
+        <View style={styles.badge}>
+          <DownloadBadge status={status} />
+        </View>
+      )}
+    </ListRow>
   );
 }
 
@@ -115,3 +115,5 @@ export function StandCard({hunt, isUpcoming}: Props): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({badge: {flexDirection: 'row', marginTop: 4}});

@@ -1,5 +1,10 @@
 import {selectHunts} from '../../../store/hunts';
-import {buildGround, buildHunt} from '../../../test/support/builders';
+import {saveRecord} from '../../../store/records';
+import {
+  buildDayReport,
+  buildGround,
+  buildHunt,
+} from '../../../test/support/builders';
 import {renderApp} from '../../../test/support/renderApp';
 import {huntEditScreen} from '../screens';
 
@@ -96,4 +101,28 @@ it('removes the pin of the meeting point', async () => {
     meetingLat: null,
     meetingLng: null,
   });
+});
+
+it('keeps the stand that sync sets while the form is open', async () => {
+  const hunt = buildHunt();
+  const app = await renderForm(hunt);
+  await app.fillField('Normas', 'Solo jabalí');
+  await app.run(() =>
+    app.store.dispatch(saveRecord({...hunt, standLabel: '7'})),
+  );
+
+  expect(await saveHunt(app)).toMatchObject({
+    rules: 'Solo jabalí',
+    standLabel: '7',
+  });
+});
+
+it('refuses a future date for a hunt that has a report', async () => {
+  const hunt = buildHunt({startsAt: Date.parse('2027-01-14T09:00')});
+  const app = await renderForm(hunt, [buildDayReport({huntId: hunt.id})]);
+  await app.pickDate('Fecha', '2027-01-16');
+
+  await app.press('Guardar');
+
+  expect(app.getByText(/^Ya tiene parte/)).toBeOnTheScreen();
 });

@@ -1,21 +1,24 @@
-import {useFormik} from 'formik';
 import {type ReactElement, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {FieldFrame} from '../../../components/forms/FieldFrame';
 import {FormScreen} from '../../../components/forms/FormScreen';
 import {TextField} from '../../../components/forms/TextField';
+import {useRecordForm} from '../../../components/forms/useRecordForm';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {HUNT_KINDS} from '../../../domain/hunts/hunt';
 import {useNavigation} from '../../../helpers/navigation';
+import {selectHuntReports} from '../../../store/dayReports';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectHunt} from '../../../store/hunts';
 import {createRecordId, saveRecord} from '../../../store/records';
+import {selectNow} from '../../../store/time';
 import {messages} from '../messages';
 import {GroundFields} from './GroundFields';
 import {
   createEmptyValues,
-  huntSchema,
+  createHuntSchema,
+  LINKED_FIELDS,
   toFormValues,
   toHuntDraft,
 } from './huntForm';
@@ -27,15 +30,17 @@ export function HuntEdit({huntId}: {huntId?: string}): ReactElement {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const hunt = useAppSelector(state =>
-    huntId === undefined ? undefined : selectHunt(state, huntId),
+  const [id] = useState(() => huntId ?? dispatch(createRecordId()));
+  const hunt = useAppSelector(state => selectHunt(state, id));
+  const now = useAppSelector(selectNow);
+  const hasReport = useAppSelector(
+    state => selectHuntReports(state, id).length > 0,
   );
-  const [initialValues] = useState(() =>
-    hunt ? toFormValues(hunt) : createEmptyValues(dispatch(createRecordId())),
-  );
-  const form = useFormik({
-    initialValues,
-    validationSchema: huntSchema,
+  const form = useRecordForm({
+    storedValues: hunt && toFormValues(hunt),
+    emptyValues: createEmptyValues(id),
+    validationSchema: createHuntSchema(hasReport ? now : Infinity),
+    linkedFields: LINKED_FIELDS,
     async onSubmit(values) {
       await dispatch(saveRecord(toHuntDraft(values)));
       await navigation.close();

@@ -1,6 +1,6 @@
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
-import {object, string} from 'yup';
+import {object, type Schema, string} from 'yup';
 import {createTextSchema} from '../../../components/forms/createTextSchema';
 import {type CalendarDate, toCalendarDate} from '../../../domain/calendarDate';
 import type {Hunt} from '../../../domain/hunts/hunt';
@@ -15,16 +15,31 @@ export interface HuntFormValues extends Omit<Draft<Hunt>, 'startsAt'> {
   time: string;
 }
 
-export const huntSchema = object({
-  title: createTextSchema(100).required(
-    intl.formatMessage(messages.titleRequired),
-  ),
-  date: string().required(intl.formatMessage(messages.dateRequired)),
-  organiser: createTextSchema(100),
-  organiserContact: createTextSchema(200),
-  meetingText: createTextSchema(200),
-  rules: createTextSchema(10_000),
-});
+export const LINKED_FIELDS: (keyof HuntFormValues)[][] = [
+  ['groundId', 'standLabel', 'standLat', 'standLng'],
+  ['meetingLat', 'meetingLng'],
+];
+
+/** `latestStart` is the present for a hunt with a report, in epoch milliseconds. */
+export function createHuntSchema(latestStart: number): Schema {
+  return object({
+    title: createTextSchema(100).required(
+      intl.formatMessage(messages.titleRequired),
+    ),
+    date: string()
+      .required(intl.formatMessage(messages.dateRequired))
+      .test(
+        'latestStart',
+        intl.formatMessage(messages.dateAfterReport),
+        (date, {parent}) =>
+          !date || toInstant(date, parent.time).getTime() <= latestStart,
+      ),
+    organiser: createTextSchema(100),
+    organiserContact: createTextSchema(200),
+    meetingText: createTextSchema(200),
+    rules: createTextSchema(10_000),
+  });
+}
 
 export function toTimeValue(instant: Date | number): string {
   return lightFormat(instant, 'HH:mm');
@@ -62,7 +77,7 @@ export function toFormValues({startsAt, ...fields}: Hunt): HuntFormValues {
   };
 }
 
-/** `values` must have passed `huntSchema`. */
+/** `values` must have passed the schema of `createHuntSchema`. */
 export function toHuntDraft({
   date,
   time,

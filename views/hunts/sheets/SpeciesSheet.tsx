@@ -1,10 +1,11 @@
-import {Fragment, type ReactElement, useRef, useState} from 'react';
+import {Fragment, type ReactElement, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {LabeledInput} from '../../../components/forms/TextField';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {Sheet} from '../../../components/sheets/Sheet';
+import {useCloseAndRun} from '../../../components/sheets/useCloseAndRun';
 import {useNavigation} from '../../../helpers/navigation';
 import {SCREEN_MARGIN} from '../../../helpers/theme';
 import {
@@ -32,20 +33,16 @@ export function SpeciesSheet({
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const [selection, setSelection] = useState(initialSelection ?? []);
-  const hasChosenRef = useRef(false);
+  const closeAndRun = useCloseAndRun();
   const isMultiple = initialSelection !== undefined;
 
   function changeSelection(species: string[]): void {
-    if (hasChosenRef.current) {
-      return;
-    }
-    onChange(species);
     if (isMultiple) {
+      onChange(species);
       setSelection(species);
       setQuery('');
     } else {
-      hasChosenRef.current = true;
-      navigation.close();
+      closeAndRun(() => onChange(species));
     }
   }
 

@@ -1,24 +1,27 @@
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {LabeledInput} from '../../../components/forms/TextField';
+import {IconButton} from '../../../components/IconButton';
 import {Sheet} from '../../../components/sheets/Sheet';
+import {useCloseAndRun} from '../../../components/sheets/useCloseAndRun';
+import {isSameLatLng} from '../../../domain/geo/coordinates';
 import {
   getHuntStandPosition,
   getStandNumber,
 } from '../../../domain/geo/huntStand';
-import type {Stand} from '../../../domain/grounds/ground';
+import {MAX_NAME_LENGTH, type Stand} from '../../../domain/grounds/ground';
+import {sortByName} from '../../../domain/grounds/sortByName';
+import {searchStands} from '../../../domain/grounds/stands';
 import {
   chooseGroundStand,
   hasOwnStand,
-  isAtPosition,
   NO_STAND,
   type OwnStand,
   setStandLabel,
   setStandPin,
 } from '../../../domain/hunts/ownStand';
-import {normalizeName} from '../../../domain/normalizeName';
 import {useNavigation} from '../../../helpers/navigation';
 import {SCREEN_MARGIN} from '../../../helpers/theme';
 import {useIsCompact} from '../../../helpers/useIsCompact';
@@ -26,8 +29,6 @@ import {pinPickerScreen} from '../../map/screens';
 import {messages} from '../messages';
 import {useGround} from '../useGround';
 import {StandButton} from './StandButton';
-
-const MAX_LABEL_LENGTH = 40;
 
 function getColumnCount(stands: Stand[], isCompact: boolean): number {
   if (stands.every(({name}) => getStandNumber(name) !== null)) {
@@ -47,34 +48,26 @@ export function StandSheet({groundId, value, onChange}: Props): ReactElement {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
   const {ground} = useGround(groundId);
-  const stands = ground?.stands ?? [];
+  const stands = useMemo(() => sortByName(ground?.stands ?? []), [ground]);
   const columnCount = getColumnCount(stands, useIsCompact());
   const [label, setLabel] = useState('');
-  const hasChosenRef = useRef(false);
-  const query = normalizeName(label);
+  const closeAndRun = useCloseAndRun();
+  const hasLabel = label.trim() !== '';
   const position = getHuntStandPosition(value, ground);
 
-  async function closeBefore(action: () => void): Promise<void> {
-    if (!hasChosenRef.current) {
-      hasChosenRef.current = true;
-      await navigation.close();
-      action();
-    }
-  }
-
   function chooseStand(stand: OwnStand): void {
-    closeBefore(() => onChange(stand));
+    closeAndRun(() => onChange(stand));
   }
 
   function saveLabel(): void {
-    if (query !== '') {
+    if (hasLabel) {
       chooseStand(setStandLabel(value, label, ground));
     }
   }
 
   function pickPin(): void {
-    const labelled = query === '' ? value : setStandLabel(value, label, ground);
-    closeBefore(() =>
+    const labelled = hasLabel ? setStandLabel(value, label, ground) : value;
+    closeAndRun(() =>
       navigation.open(pinPickerScreen, {
         title: formatMessage(messages.ownStand),
         groundId: ground?.id ?? null,
@@ -90,13 +83,13 @@ export function StandSheet({groundId, value, onChange}: Props): ReactElement {
         label={formatMessage(messages.standLabel)}
         value={label}
         placeholder={value.standLabel ?? undefined}
-        maxLength={MAX_LABEL_LENGTH}
+        maxLength={MAX_NAME_LENGTH}
         autoCorrect={false}
         returnKeyType="done"
         onChangeText={setLabel}
         onSubmitEditing={saveLabel}
       />
-      {query !== '' && (
+      {hasLabel && (
         <Button
           label={formatMessage(messages.saveLabel, {label: label.trim()})}
           onPress={saveLabel}
@@ -104,17 +97,19 @@ export function StandSheet({groundId, value, onChange}: Props): ReactElement {
       )}
     </View>
   );
-  const footer = (
-    <View style={styles.section}>
+  const actions = (
+    <View style={styles.actions}>
       <Button
         variant="secondary"
         icon="environment"
         label={formatMessage(messages.markOnMap)}
         onPress={pickPin}
+        style={styles.pinButton}
       />
       {hasOwnStand(value) && (
-        <Button
-          variant="text"
+        <IconButton
+          icon="delete"
+          color="error"
           label={formatMessage(messages.removeStand)}
           onPress={() => chooseStand(NO_STAND)}
         />
@@ -128,21 +123,21 @@ export function StandSheet({groundId, value, onChange}: Props): ReactElement {
         // FlatList cannot change numColumns while it is mounted.
         key={columnCount}
         numColumns={columnCount}
-        data={stands.filter(({name}) => normalizeName(name).includes(query))}
+        data={searchStands(stands, label)}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
-        ListFooterComponent={footer}
         contentContainerStyle={styles.content}
         renderItem={({item}) => (
           <View style={[styles.cell, cellWidth]}>
             <StandButton
               name={item.name}
-              isSelected={isAtPosition(item, position)}
+              isSelected={isSameLatLng(item, position)}
               onPress={() => chooseStand(chooseGroundStand(item, ground))}
             />
           </View>
         )}
       />
+      {actions}
     </Sheet>
   );
 }
@@ -151,4 +146,12 @@ const styles = StyleSheet.create({
   content: {paddingHorizontal: SCREEN_MARGIN - 4},
   section: {gap: 8, paddingHorizontal: 4, paddingVertical: 8},
   cell: {padding: 4},
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 8,
+  },
+  pinButton: {flex: 1},
 });
