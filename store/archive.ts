@@ -2,7 +2,7 @@ import {Platform} from 'react-native';
 import {toCalendarDate} from '../domain/calendarDate';
 import {hasErrorCode} from '../domain/errors';
 import type {AppRecord} from '../domain/records';
-import {getDocumentQualifier, getDocumentTypeName} from '../i18n/documents';
+import {getDocumentName} from '../i18n/documents';
 import {joinDetails} from '../i18n/text';
 import {ArchiveError} from '../persistence/archive/ArchiveError';
 import {
@@ -27,10 +27,7 @@ import type {AppThunk} from './thunk';
 function getRecordName(state: RootState, record: AppRecord): string {
   switch (record.recordKind) {
     case 'document':
-      return joinDetails([
-        getDocumentTypeName(record.type),
-        getDocumentQualifier(record),
-      ]);
+      return getDocumentName(record);
     case 'hunt':
       return joinDetails([toCalendarDate(record.startsAt), record.title]);
     case 'dayReport': {

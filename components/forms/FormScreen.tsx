@@ -7,7 +7,13 @@ import {
   useState,
 } from 'react';
 import {useIntl} from 'react-intl';
-import {AccessibilityInfo, Keyboard} from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import {commonMessages} from '../../i18n/commonMessages';
 import {describeError} from '../../i18n/errors';
 import {AppText} from '../AppText';
@@ -17,6 +23,9 @@ import {Header} from '../Header';
 import {messages} from '../messages';
 import {Screen} from '../Screen';
 import {useLeaveGuard} from './useLeaveGuard';
+
+/** As a fraction of the window. Large text would otherwise cover the form. */
+const MAX_FAILURE_HEIGHT = 0.3;
 
 interface Props<Values> {
   title: string;
@@ -40,6 +49,7 @@ export function FormScreen<Values>({
   children,
 }: Props<Values>): ReactElement {
   const {formatMessage} = useIntl();
+  const {height} = useWindowDimensions();
   const leaveScreen = useLeaveGuard(hasUnsavedChanges);
   const [saveError, setSaveError] = useState<string | null>(null);
   // `form.isSubmitting` would be stale for a second tap before the next render.
@@ -75,18 +85,28 @@ export function FormScreen<Values>({
 
   const footer = (
     <>
-      {saveError && (
-        <Banner
-          tone="error"
-          title={formatMessage(messages.saveFailed)}
-          message={saveError}
-        />
-      )}
-      {submitError && <Banner tone="error" message={submitError} />}
-      {invalidMessage && (
-        <AppText role="alert" variant="detailStrong" color="error" isCentered>
-          {invalidMessage}
-        </AppText>
+      {failure && (
+        <ScrollView
+          style={{maxHeight: height * MAX_FAILURE_HEIGHT}}
+          contentContainerStyle={styles.failures}>
+          {saveError && (
+            <Banner
+              tone="error"
+              title={formatMessage(messages.saveFailed)}
+              message={saveError}
+            />
+          )}
+          {submitError && <Banner tone="error" message={submitError} />}
+          {invalidMessage && (
+            <AppText
+              role="alert"
+              variant="detailStrong"
+              color="error"
+              isCentered>
+              {invalidMessage}
+            </AppText>
+          )}
+        </ScrollView>
       )}
       <Button
         label={submitLabel ?? formatMessage(commonMessages.save)}
@@ -105,3 +125,5 @@ export function FormScreen<Values>({
     </FormikProvider>
   );
 }
+
+const styles = StyleSheet.create({failures: {gap: 8}});

@@ -1,10 +1,10 @@
-import {type ReactElement, useRef} from 'react';
+import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
-import {useNavigation} from '../../helpers/navigation';
 import type {IconName} from '../Icon';
 import {ListRow} from '../ListRow';
 import {SelectionMark} from '../SelectionMark';
 import {Sheet} from './Sheet';
+import {useCloseAndRun} from './useCloseAndRun';
 
 export interface MenuItem {
   label: string;
@@ -23,17 +23,7 @@ interface Props {
 }
 
 export function MenuSheet({title, items}: Props): ReactElement {
-  const navigation = useNavigation();
-  const hasChosenRef = useRef(false);
-
-  async function chooseItem(item: MenuItem): Promise<void> {
-    if (!hasChosenRef.current) {
-      hasChosenRef.current = true;
-      await navigation.close();
-      item.onPress();
-    }
-  }
-
+  const closeAndRun = useCloseAndRun();
   return (
     <Sheet title={title}>
       <ScrollView>
@@ -51,7 +41,7 @@ export function MenuSheet({title, items}: Props): ReactElement {
                 <SelectionMark isSelected={item.isSelected} />
               )
             }
-            onPress={() => chooseItem(item)}
+            onPress={() => closeAndRun(item.onPress)}
           />
         ))}
       </ScrollView>

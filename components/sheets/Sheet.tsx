@@ -40,7 +40,11 @@ export function Sheet({title, children}: Props): ReactElement {
       <View
         style={[styles.sheet, {paddingBottom: Math.max(insets.bottom, 12)}]}>
         <View style={styles.header}>
-          <AppText role="heading" variant="title" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}>
             {title}
           </AppText>
           <IconButton

@@ -2,6 +2,19 @@ import type {CalendarDate} from '../calendarDate';
 import {type Document, DOCUMENT_TYPES} from './document';
 import {isValidOn} from './status';
 
+const titleCollator = new Intl.Collator('es');
+
+/** For ids, codes and dates. `localeCompare` is slow on Hermes. */
+export function compareCodes(
+  first: string | null,
+  second: string | null,
+): number {
+  if (first === second) {
+    return 0;
+  }
+  return (first ?? '') < (second ?? '') ? -1 : 1;
+}
+
 /** By type; within a type, the documents that are valid today come first. */
 export function sortDocuments(
   documents: Document[],
@@ -12,8 +25,8 @@ export function sortDocuments(
       DOCUMENT_TYPES.indexOf(first.type) -
         DOCUMENT_TYPES.indexOf(second.type) ||
       Number(isValidOn(second, today)) - Number(isValidOn(first, today)) ||
-      first.title.localeCompare(second.title) ||
-      (first.region ?? '').localeCompare(second.region ?? '') ||
-      first.id.localeCompare(second.id),
+      titleCollator.compare(first.title, second.title) ||
+      compareCodes(first.region, second.region) ||
+      compareCodes(first.id, second.id),
   );
 }

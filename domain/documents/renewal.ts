@@ -7,13 +7,6 @@ const MAX_RENEWAL_GAP_DAYS = 31;
 
 type Validity = Pick<Document, 'issueDate' | 'expiryDate'>;
 
-export function startsAfter(
-  {issueDate}: Validity,
-  date: CalendarDate,
-): boolean {
-  return issueDate !== null && issueDate > date;
-}
-
 /** True when replacing `current` would leave the hunter with nothing valid to show. */
 export function mustKeepBoth(
   current: Validity,
@@ -21,7 +14,8 @@ export function mustKeepBoth(
   today: CalendarDate,
 ): boolean {
   return (
-    startsAfter(renewal, today) &&
+    renewal.issueDate !== null &&
+    renewal.issueDate > today &&
     getDocumentStatus(current, today) !== 'expired'
   );
 }

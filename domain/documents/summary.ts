@@ -1,5 +1,6 @@
 import type {CalendarDate} from '../calendarDate';
 import type {Document} from './document';
+import {compareCodes} from './order';
 import {findRenewal} from './renewal';
 import {type DocumentStatus, getDocumentStatus} from './status';
 
@@ -31,9 +32,7 @@ export function getMostUrgentDocument(
       document =>
         document.expiryDate !== null && !findRenewal(document, documents),
     )
-    .sort((first, second) =>
-      String(first.expiryDate).localeCompare(String(second.expiryDate)),
-    );
+    .sort((first, second) => compareCodes(first.expiryDate, second.expiryDate));
   return (
     filterByStatusGroup(datedDocuments, 'expiring', today).at(0) ??
     filterByStatusGroup(datedDocuments, 'expired', today).at(-1) ??

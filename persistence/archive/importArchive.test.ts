@@ -146,19 +146,23 @@ describe('importArchive on a phone with data', () => {
     expect(await readContent(target)).toEqual(await readContent(source));
   });
 
-  it('keeps a later local version, and no photo of the archive', async () => {
+  it('keeps a later local version', async () => {
     const {target, zip, document} = await openPhonePair();
-    await target.storage.records.save({
-      ...document,
-      title: 'later',
-      photos: [],
-    });
+    await target.storage.records.save({...document, title: 'later'});
 
-    const {addedPhotoCount} = await importZip(target, zip);
+    await importZip(target, zip);
 
     expect((await readContent(target))[document.id].record).toMatchObject({
       title: 'later',
     });
+  });
+
+  it('adds no photo of a version that loses the merge', async () => {
+    const {target, zip, document} = await openPhonePair();
+    await target.storage.records.save({...document, photos: []});
+
+    const {addedPhotoCount} = await importZip(target, zip);
+
     expect(addedPhotoCount).toBe(0);
     expect(target.fileSystem.files.dump()).toEqual({});
   });

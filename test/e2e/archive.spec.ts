@@ -1,17 +1,14 @@
 import {readFile} from 'node:fs/promises';
 import {unzipSync} from 'fflate';
+import {getButton, pressButtons} from './support/documentSteps';
 import {expect, test} from './support/fixtures';
 import type {PreviewApp} from './support/PreviewApp';
 
-function getButton(app: PreviewApp, name: string) {
-  return app.screen.getByRole('button', {name});
-}
-
 async function exportZip(app: PreviewApp) {
   await app.selectTab('Ajustes');
-  await getButton(app, 'Exportar todo').click();
+  await pressButtons(app, /^Exportar todo/);
   const download = app.page.waitForEvent('download');
-  await getButton(app, 'Crear la copia').click();
+  await pressButtons(app, 'Crear la copia');
   return readFile(await (await download).path());
 }
 
@@ -39,7 +36,7 @@ test('an export moves every record and photo to an empty phone', async ({
   const target = await openApp();
 
   await target.selectTab('Ajustes');
-  await getButton(target, 'Importar una copia').click();
+  await pressButtons(target, /^Importar una copia/);
   await target.pickFiles(getButton(target, 'Elegir el archivo'), {
     name: 'morral.zip',
     mimeType: 'application/zip',
@@ -52,4 +49,16 @@ test('an export moves every record and photo to an empty phone', async ({
   expect(targetPhotos.length).toBeGreaterThan(10);
   expect(targetPhotos).toEqual(listPhotos(buffer));
   expect(await readRecords(target)).toEqual(await readRecords(source));
+});
+
+test('a double tap starts an export without cancelling it', async ({
+  openApp,
+}) => {
+  const app = await openApp({sampleData: true});
+  await app.selectTab('Ajustes');
+  await pressButtons(app, /^Exportar todo/);
+
+  await getButton(app, 'Crear la copia').dblclick();
+
+  await expect(app.screen.getByText('Copia entregada')).toBeVisible();
 });

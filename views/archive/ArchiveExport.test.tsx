@@ -3,6 +3,7 @@ import {unzipSync} from 'fflate';
 import {Platform} from 'react-native';
 import type {Draft} from '../../domain/records';
 import {buildDrafts, getPhotoPath} from '../../test/formats/support/archive';
+import {getTemporaryFileNames} from '../../test/support/documentSteps';
 import {renderApp, type RenderedApp} from '../../test/support/renderApp';
 
 async function openExport(records: Draft[] = buildDrafts()) {
@@ -16,10 +17,6 @@ async function createExport(app: RenderedApp) {
   await app.press('Crear la copia');
   await app.findByText(/^Copia (lista|entregada)$/);
   await app.waitForIdle();
-}
-
-function listTemporaryFiles(app: RenderedApp) {
-  return Object.keys(app.services.fileSystem.temporaryFiles.dump());
 }
 
 /** Returns the function that lets the export continue after its first entry. */
@@ -37,11 +34,18 @@ function pauseExport({services: {fileSystem}}: RenderedApp) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('the export screen', () => {
-  it('says that the copy is not encrypted before it writes a file', async () => {
+  it('says that the copy is not encrypted', async () => {
     const app = await openExport();
 
     expect(await app.findByText('La copia no va cifrada')).toBeTruthy();
-    expect(listTemporaryFiles(app)).toEqual([]);
+  });
+
+  it('writes no file before the user agrees', async () => {
+    const app = await openExport();
+
+    await app.findByText('Crear la copia');
+
+    expect(getTemporaryFileNames(app)).toEqual([]);
   });
 
   it('shares one ZIP whose files are named after their records', async () => {
@@ -89,13 +93,21 @@ describe('the export screen', () => {
     expect(await app.findByText(/Libera al menos 30 MB/)).toBeTruthy();
   });
 
-  it('shows progress with the display kept on', async () => {
+  it('shows progress', async () => {
     const app = await openExport();
     pauseExport(app);
 
     await app.press('Crear la copia');
 
     expect(await app.findByText('Foto 1 de 3')).toBeTruthy();
+  });
+
+  it('keeps the display on', async () => {
+    const app = await openExport();
+    pauseExport(app);
+
+    await app.press('Crear la copia');
+
     expect(app.services.screen.isKeptAwake).toBe(true);
   });
 
@@ -109,7 +121,7 @@ describe('the export screen', () => {
       await app.press(button);
       await app.run(resume);
 
-      await waitFor(() => expect(listTemporaryFiles(app)).toEqual([]));
+      await waitFor(() => expect(getTemporaryFileNames(app)).toEqual([]));
       expect(app.services.system.sharedFiles).toEqual([]);
     },
   );
@@ -141,7 +153,7 @@ describe('the unencrypted file', () => {
 
       await app.press('Cerrar');
 
-      expect(listTemporaryFiles(app)).toEqual(expected);
+      expect(getTemporaryFileNames(app)).toEqual(expected);
     },
   );
 
@@ -152,6 +164,6 @@ describe('the unencrypted file', () => {
 
     await app.restartApp();
 
-    expect(listTemporaryFiles(app)).toEqual([]);
+    expect(getTemporaryFileNames(app)).toEqual([]);
   });
 });

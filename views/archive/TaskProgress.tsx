@@ -36,16 +36,7 @@ export function TaskProgress({
   }
 
   return (
-    <ArchiveScreen
-      title={title}
-      footer={
-        <Button
-          variant="secondary"
-          label={formatMessage(commonMessages.cancel)}
-          isLoading={isCancelling}
-          onPress={cancelTask}
-        />
-      }>
+    <ArchiveScreen title={title}>
       <EmptyState
         icon="file-zip"
         title={label}
@@ -70,6 +61,13 @@ export function TaskProgress({
             color={colors.primary}
           />
         )}
+        {/* Not in the footer, where a double tap on the start button would land. */}
+        <Button
+          variant="secondary"
+          label={formatMessage(commonMessages.cancel)}
+          isLoading={isCancelling}
+          onPress={cancelTask}
+        />
       </EmptyState>
     </ArchiveScreen>
   );

@@ -57,13 +57,24 @@ describe.each([
   });
 });
 
-it('keeps the document and says why when deleting fails', async () => {
-  const app = await renderDocumentDetail(buildDocument());
-  app.services.storageFaults.isDiskFull = true;
-  await app.press('Borrar documento');
+describe('a deletion that fails', () => {
+  async function deleteOnFullDisk() {
+    const app = await renderDocumentDetail(buildDocument());
+    app.services.storageFaults.isDiskFull = true;
+    await app.press('Borrar documento');
+    await app.answerDialog('Borrar');
+    return app;
+  }
 
-  await app.answerDialog('Borrar');
+  it('is reported', async () => {
+    const app = await deleteOnFullDisk();
 
-  expect(await app.findDialog()).toMatchObject({title: 'No se ha borrado'});
-  expect(getDocuments(app)).toHaveLength(1);
+    expect(await app.findDialog()).toMatchObject({title: 'No se ha borrado'});
+  });
+
+  it('keeps the document', async () => {
+    const app = await deleteOnFullDisk();
+
+    expect(getDocuments(app)).toHaveLength(1);
+  });
 });

@@ -4,11 +4,11 @@ import {Screen} from '../../components/Screen';
 import {useDeletion} from '../../components/useDeletion';
 import type {Document} from '../../domain/documents/document';
 import {useNavigation} from '../../helpers/navigation';
+import {getDocumentName} from '../../i18n/documents';
 import {selectDocument} from '../../store/documents';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {deleteRecord} from '../../store/records';
 import {DocumentOverview} from './detail/DocumentOverview';
-import {getDocumentName} from './documentText';
 import {messages} from './messages';
 import {MissingDocument} from './MissingDocument';
 

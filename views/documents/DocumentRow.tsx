@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {DOCUMENT_TYPE_ICONS} from '../../components/documentAppearance';
 import {Icon} from '../../components/Icon';
@@ -11,10 +11,13 @@ import {createUseStyles} from '../../helpers/styles';
 import {getDocumentQualifier, getDocumentTypeName} from '../../i18n/documents';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/time';
-import {describeValidity} from './documentText';
+import {describeValidity} from './describeValidity';
 import {DocumentThumbnail} from './DocumentThumbnail';
 import {messages} from './messages';
 import {documentDetailScreen} from './screens';
+
+/** With less room for the text, a region's name would break mid-word. */
+const MIN_WIDTH_FOR_THUMBNAIL = 200;
 
 /** The section already names the type, so the row prefers what tells it apart. */
 function getRowTitle(document: Document): string {
@@ -32,6 +35,7 @@ export const DocumentRow = memo(function DocumentRowContent({
   const styles = useStyles();
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
+  const {width, fontScale} = useWindowDimensions();
   const {id, type, number, photos} = document;
   const {tone, label, detail} = describeValidity(
     document,
@@ -51,7 +55,7 @@ export const DocumentRow = memo(function DocumentRowContent({
     );
   return (
     <ListRow
-      leading={thumbnail}
+      leading={width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && thumbnail}
       title={getRowTitle(document)}
       subtitle={
         detail ?? (number && formatMessage(messages.shortNumber, {number}))

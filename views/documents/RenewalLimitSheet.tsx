@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/sheets/Sheet';
-import {useNavigation} from '../../helpers/navigation';
+import {useCloseAndRun} from '../../components/sheets/useCloseAndRun';
 import {SCREEN_MARGIN} from '../../helpers/theme';
 import {messages} from './messages';
 
@@ -22,7 +22,7 @@ export function RenewalLimitSheet({
   onRenewLater,
 }: Props): ReactElement {
   const {formatMessage} = useIntl();
-  const navigation = useNavigation();
+  const closeAndRun = useCloseAndRun();
   return (
     <Sheet title={formatMessage(messages.notStartedTitle)}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -31,12 +31,12 @@ export function RenewalLimitSheet({
         </AppText>
         <Button
           label={formatMessage(messages.showPlans)}
-          onPress={() => navigation.close().then(onShowPlans)}
+          onPress={() => closeAndRun(onShowPlans)}
         />
         <Button
           variant="secondary"
           label={formatMessage(messages.renewLater)}
-          onPress={() => navigation.close().then(onRenewLater)}
+          onPress={() => closeAndRun(onRenewLater)}
         />
       </ScrollView>
     </Sheet>

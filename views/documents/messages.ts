@@ -68,7 +68,7 @@ export const messages = createMessages('documents', {
   recognitionFound:
     'Hemos leído estos datos de la foto. Compruébalos antes de guardar.',
   recognitionEmpty:
-    'No hemos encontrado datos en la foto. Escríbelos tú y se guardará con ellos.',
+    'No hemos encontrado datos en la foto. Si no está derecha, tócala y gírala. También puedes escribirlos tú.',
   recognitionFailed:
     'No hemos podido leer la foto. Escribe tú los datos y se guardará con ellos.',
   permanenceRecognized: 'Revisar: lo hemos leído en la foto',

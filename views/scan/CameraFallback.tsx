@@ -27,7 +27,17 @@ export function CameraFallback({
   const isDenied = access.status === 'denied';
   const title = formatMessage(messages.cameraTitle);
   return (
-    <Screen header={<Header variant="close" title={title} onLeave={onLeave} />}>
+    <Screen
+      header={<Header variant="close" title={title} onLeave={onLeave} />}
+      footer={
+        <Button
+          variant="text"
+          label={formatMessage(
+            isDenied ? commonMessages.openSettings : commonMessages.retry,
+          )}
+          onPress={isDenied ? system.openSettings : access.requestAccess}
+        />
+      }>
       <EmptyState
         icon="camera"
         title={formatMessage(
@@ -37,13 +47,6 @@ export function CameraFallback({
           isDenied ? messages.deniedMessage : messages.unavailableMessage,
         )}>
         {children}
-        <Button
-          variant="text"
-          label={formatMessage(
-            isDenied ? commonMessages.openSettings : commonMessages.retry,
-          )}
-          onPress={isDenied ? system.openSettings : access.requestAccess}
-        />
       </EmptyState>
     </Screen>
   );

@@ -6,6 +6,7 @@ import {getEdges, getGuide, type GuideShape} from '../../domain/photos/crop';
 import type {Size} from '../../domain/photos/photo';
 import {createUseStyles} from '../../helpers/styles';
 import {FIELD_RADIUS} from '../../helpers/theme';
+import {useIsCompact} from '../../helpers/useIsCompact';
 import {CornerMarks} from './CornerMarks';
 import {messages} from './messages';
 import {OutsideScrim} from './OutsideScrim';
@@ -22,39 +23,37 @@ interface Props {
 export function EdgeGuide({viewSize, shape, hint}: Props): ReactElement {
   const styles = useStyles();
   const {formatMessage} = useIntl();
+  const isCompact = useIsCompact();
   const guide = getGuide(viewSize, shape);
   const {bottom} = getEdges(guide);
-  // A sheet's guide leaves no room underneath, so its hint goes inside.
-  const hintPlacement =
-    shape === 'card'
-      ? {top: bottom + HINT_GAP}
-      : [
-          styles.innerHint,
-          {
-            maxWidth: guide.width - 2 * HINT_GAP,
-            bottom: viewSize.height - bottom + HINT_GAP,
-          },
-        ];
+  const innerHintPlacement = {
+    maxWidth: guide.width - 2 * HINT_GAP,
+    bottom: viewSize.height - bottom + HINT_GAP,
+  };
+  const textProps = {isCentered: true, maxFontSizeMultiplier: 1.2};
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <OutsideScrim size={viewSize} opening={guide} />
       <CornerMarks rectangle={guide} />
-      <View style={[styles.hint, hintPlacement]}>
-        <AppText
-          variant="bodyStrong"
-          color="white"
-          isCentered
-          maxFontSizeMultiplier={1.2}>
-          {hint}
-        </AppText>
-        <AppText
-          variant="detail"
-          color="onBrandSecondary"
-          isCentered
-          maxFontSizeMultiplier={1.2}>
-          {formatMessage(messages.privacyHint)}
-        </AppText>
-      </View>
+      {shape === 'card' ? (
+        <View style={[styles.hint, {top: bottom + HINT_GAP}]}>
+          <AppText variant="bodyStrong" color="white" {...textProps}>
+            {hint}
+          </AppText>
+          {!isCompact && (
+            <AppText variant="detail" color="onBrandSecondary" {...textProps}>
+              {formatMessage(messages.privacyHint)}
+            </AppText>
+          )}
+        </View>
+      ) : (
+        // A sheet's guide leaves no room underneath, so its hint goes inside.
+        <View style={[styles.hint, styles.innerHint, innerHintPlacement]}>
+          <AppText variant="detailStrong" color="white" {...textProps}>
+            {hint}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
@@ -67,5 +66,5 @@ const useStyles = createUseStyles(({colors}) => ({
     paddingHorizontal: 12,
     paddingVertical: 6,
   },
-  innerHint: {borderRadius: FIELD_RADIUS, backgroundColor: colors.scrim},
+  innerHint: {borderRadius: FIELD_RADIUS, backgroundColor: colors.black},
 }));

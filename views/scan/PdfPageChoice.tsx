@@ -6,7 +6,7 @@ import {Button} from '../../components/Button';
 import {SCREEN_MARGIN} from '../../helpers/theme';
 import type {PdfFile} from '../../services/media';
 import {messages} from './messages';
-import {PdfPageTile} from './PdfPageTile';
+import {PdfPageTile, TILE_PADDING} from './PdfPageTile';
 
 interface Props {
   pdfFile: PdfFile;
@@ -44,12 +44,6 @@ export function PdfPageChoice({
 
   return (
     <>
-      <AppText variant="detail" color="textSecondary" style={styles.hint}>
-        {formatMessage(messages.pageLimit, {
-          pageCount,
-          maxCount: Math.min(maxCount, pageCount),
-        })}
-      </AppText>
       <FlatList
         data={pageIndexes}
         extraData={selectedIndexes}
@@ -57,6 +51,14 @@ export function PdfPageChoice({
         initialNumToRender={4}
         windowSize={3}
         keyExtractor={String}
+        ListHeaderComponent={
+          <AppText variant="detail" color="textSecondary" style={styles.hint}>
+            {formatMessage(messages.pageLimit, {
+              pageCount,
+              maxCount: Math.min(maxCount, pageCount),
+            })}
+          </AppText>
+        }
         contentContainerStyle={styles.pages}
         renderItem={({item: pageIndex}) => (
           <PdfPageTile
@@ -81,7 +83,7 @@ export function PdfPageChoice({
 }
 
 const styles = StyleSheet.create({
-  hint: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8},
-  pages: {paddingHorizontal: SCREEN_MARGIN - 6},
+  hint: {paddingHorizontal: TILE_PADDING, paddingBottom: 8},
+  pages: {paddingHorizontal: SCREEN_MARGIN - TILE_PADDING},
   confirm: {marginHorizontal: SCREEN_MARGIN, marginTop: 12},
 });

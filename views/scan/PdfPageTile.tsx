@@ -13,6 +13,8 @@ import {FIELD_RADIUS} from '../../helpers/theme';
 import type {PdfFile} from '../../services/media';
 import {messages} from './messages';
 
+export const TILE_PADDING = 6;
+
 /** Large enough to read a page's heading. */
 const PREVIEW_JPEG_OPTIONS: JpegOptions = {maxSide: 640, quality: 70};
 
@@ -79,7 +81,7 @@ export function PdfPageTile({
 }
 
 const useStyles = createUseStyles(({colors}) => ({
-  tile: {width: '50%', gap: 8, padding: 6},
+  tile: {width: '50%', gap: 8, padding: TILE_PADDING},
   disabled: {opacity: 0.45},
   page: {
     aspectRatio: 210 / 297,

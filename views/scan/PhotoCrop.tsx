@@ -54,6 +54,7 @@ export function PhotoCrop({
         variant="detail"
         color="textSecondary"
         isCentered
+        maxFontSizeMultiplier={1.3}
         style={styles.hint}>
         {formatMessage(messages.cropHint)}
       </AppText>

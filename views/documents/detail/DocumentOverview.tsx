@@ -20,7 +20,7 @@ import {
 import {selectDocuments} from '../../../store/documents';
 import {useAppSelector} from '../../../store/hooks';
 import {selectToday} from '../../../store/time';
-import {describeValidity} from '../documentText';
+import {describeValidity} from '../describeValidity';
 import {messages} from '../messages';
 import {documentDetailScreen, documentEditScreen} from '../screens';
 import {useDocumentSources} from '../useDocumentSources';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, useWindowDimensions, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {menuSheet, photoViewerScreen} from '../../../components/screens';
 import type {MenuItem} from '../../../components/sheets/MenuSheet';
@@ -38,6 +38,7 @@ export function PhotoTile({
   const {colors} = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
   const photo = photos[index];
   const photoName = getDocumentPhotoName(index);
   const rotation = useAction(
@@ -101,7 +102,11 @@ export function PhotoTile({
       aria-label={formatMessage(messages.photoOptions, {photoName})}
       disabled={rotation.isRunning}
       onPress={openMenu}>
-      <DocumentThumbnail photo={photo} style={styles.photo} />
+      <DocumentThumbnail
+        photo={photo}
+        hidesFailureText={fontScale > 1}
+        style={styles.photo}
+      />
       <View style={styles.editMark}>
         {rotation.isRunning ? (
           <ActivityIndicator aria-hidden color={colors.onPrimary} />

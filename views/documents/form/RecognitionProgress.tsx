@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {useLeaveGuard} from '../../../components/forms/useLeaveGuard';
@@ -16,7 +16,8 @@ import {recognizeDocument} from '../../../store/scan';
 import {BatchProgress} from '../../scan/BatchProgress';
 import {messages} from '../messages';
 
-const PHOTO_BOX = {width: 260, height: 200};
+/** As fractions of the window. */
+const PHOTO_BOX = {width: 0.7, height: 0.2};
 
 interface Props {
   title: string;
@@ -37,23 +38,21 @@ export function RecognitionProgress({
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const leaveScreen = useLeaveGuard(true);
+  const {width, height} = useWindowDimensions();
   const [front] = images;
+  const photoSize = fitInside(front, {
+    width: width * PHOTO_BOX.width,
+    height: height * PHOTO_BOX.height,
+  });
   const label = formatMessage(messages.recognizing);
   return (
     <Screen
-      header={<Header variant="close" title={title} onLeave={leaveScreen} />}
-      footer={
-        <Button
-          variant="secondary"
-          label={formatMessage(messages.skipRecognition)}
-          onPress={onSkip}
-        />
-      }>
+      header={<Header variant="close" title={title} onLeave={leaveScreen} />}>
       <View style={styles.content}>
         <PhotoImage
           photo={front}
           variant="full"
-          style={[styles.photo, fitInside(front, PHOTO_BOX)]}
+          style={[styles.photo, photoSize]}
         />
         <AppText role="heading" variant="title" isCentered>
           {label}
@@ -67,12 +66,18 @@ export function RecognitionProgress({
           runBatch={options => dispatch(recognizeDocument(images, options))}
           onComplete={onComplete}
         />
+        {/* Not in the footer, where "Continuar" was and "Guardar" is about to be. */}
+        <Button
+          variant="secondary"
+          label={formatMessage(messages.skipRecognition)}
+          onPress={onSkip}
+        />
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, justifyContent: 'center', gap: 6},
+  content: {flexGrow: 1, justifyContent: 'center', gap: 6, paddingBottom: 48},
   photo: {alignSelf: 'center', marginBottom: 14, borderRadius: FIELD_RADIUS},
 });

@@ -1,6 +1,6 @@
 import {useIntl} from 'react-intl';
+import {mergeFormValues} from '../../../components/forms/mergeFormValues';
 import type {Document} from '../../../domain/documents/document';
-import {mergeEdits} from '../../../domain/documents/mergeEdits';
 import {mustKeepBoth} from '../../../domain/documents/renewal';
 import {isValidOn} from '../../../domain/documents/status';
 import {hasErrorCode} from '../../../domain/errors';
@@ -8,6 +8,7 @@ import type {Draft} from '../../../domain/records';
 import {useNavigation} from '../../../helpers/navigation';
 import {useDialogs} from '../../../helpers/useDialogs';
 import {formatLongDate} from '../../../i18n/dates';
+import {getDocumentName} from '../../../i18n/documents';
 import {
   saveDocument,
   selectCanAddDocument,
@@ -16,9 +17,11 @@ import {
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectToday} from '../../../store/time';
 import {paywallScreen} from '../../paywall/screens';
-import {getDocumentName} from '../documentText';
 import {messages} from '../messages';
 import {renewalLimitSheet} from '../screens';
+
+/** Merged together, so that an expiry date never precedes its issue date. */
+const DATE_FIELDS: (keyof Draft<Document>)[] = ['issueDate', 'expiryDate'];
 
 /** The document that the form opened with. At most one is set. */
 export interface FormSource {
@@ -104,7 +107,10 @@ export function useSubmitDocument({
     }
     if (edited) {
       return saveAndClose(
-        mergeEdits({original: edited, current, edited: draft}),
+        mergeFormValues<Draft<Document>>(
+          {initial: edited, edited: draft, current},
+          [DATE_FIELDS],
+        ),
       );
     }
     return mustKeepBoth(current, draft, today)

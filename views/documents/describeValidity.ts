@@ -6,13 +6,10 @@ import {
   toLocalDate,
 } from '../../domain/calendarDate';
 import type {Document} from '../../domain/documents/document';
-import {startsAfter} from '../../domain/documents/renewal';
 import {getDocumentStatus} from '../../domain/documents/status';
 import type {Tone} from '../../helpers/theme';
 import {formatLongDate} from '../../i18n/dates';
-import {getDocumentQualifier, getDocumentTypeName} from '../../i18n/documents';
 import {intl} from '../../i18n/intl';
-import {joinDetails} from '../../i18n/text';
 import {messages} from './messages';
 
 /** A shorter time is counted in days. */
@@ -23,14 +20,6 @@ interface ValidityText {
   label: string;
   /** The time to or since the expiry date. Null without one. */
   detail: string | null;
-}
-
-/** "Licencia de caza · Extremadura" */
-export function getDocumentName(document: Document): string {
-  return joinDetails([
-    getDocumentTypeName(document.type),
-    getDocumentQualifier(document),
-  ]);
 }
 
 function describeExpiry(expiryDate: CalendarDate, today: CalendarDate): string {
@@ -53,7 +42,7 @@ export function describeValidity(
   today: CalendarDate,
 ): ValidityText {
   const {issueDate, expiryDate} = document;
-  if (issueDate && startsAfter(document, today)) {
+  if (issueDate && issueDate > today) {
     return {
       tone: 'primary',
       label: intl.formatMessage(messages.notStarted),
