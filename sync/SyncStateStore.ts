@@ -15,7 +15,10 @@ const INITIAL_FACTS: Facts = {
 
 function getStatus(facts: Facts): SyncStatus {
   const {accountStep} = facts;
-  if (accountStep === 'loading' || accountStep === 'signedOut') {
+  if (accountStep === 'loading') {
+    return facts.failure === null ? 'off' : 'failed';
+  }
+  if (accountStep === 'signedOut') {
     return 'off';
   }
   if (accountStep !== 'ready' && accountStep !== 'checkingKey') {

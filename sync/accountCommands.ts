@@ -21,8 +21,6 @@ export interface AccountCommands {
   signIn(): Outcome<'cancelled'>;
   /** At `confirmAccountSwitch`: merges this phone's data into the account. */
   confirmAccountSwitch(): Outcome;
-  /** At `confirmAccountSwitch`: signs out, having uploaded nothing. */
-  declineAccountSwitch(): Outcome;
   /**
    * At `createPassphrase`. `keyExists`: another phone created one first, and
    * the step is now `enterPassphrase`. Key derivation takes some seconds.
@@ -146,7 +144,6 @@ export function createAccountCommands(
         await account.confirmSwitch();
         return checkKey(api);
       }),
-    declineAccountSwitch: signOut,
     createPassphrase: async passphrase =>
       isPassphraseLongEnough(passphrase)
         ? runAtStep('createPassphrase', api =>

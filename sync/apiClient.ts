@@ -49,6 +49,13 @@ function getErrorCode(error: unknown): ApiErrorCode {
     : getResponseCode(response) ?? 'unexpected_response';
 }
 
+/** Some proxies label an empty body as HTML. */
+function isHtmlPage({data, headers}: AxiosResponse): boolean {
+  return (
+    Boolean(data) && String(headers['content-type']).startsWith('text/html')
+  );
+}
+
 function ignoreErrorCode(code: ApiErrorCode): (error: unknown) => null {
   return error => {
     if (hasApiErrorCode(error, code)) {
@@ -69,7 +76,7 @@ export function createApiClient(
     requiredField?: keyof Body,
   ): Promise<Body> {
     const route = `${config.method} ${config.url}`;
-    const {data, headers} = await httpClient
+    const response = await httpClient
       .request<Body>({
         baseURL: buildSettings.apiBaseUrl,
         timeout: ACCOUNT_TIMEOUT_MS,
@@ -84,14 +91,16 @@ export function createApiClient(
         const code = signal.aborted ? 'aborted' : getErrorCode(error);
         throw new ApiError(code, `${route} failed with ${code}`);
       });
-    const isHtml = String(headers['content-type']).startsWith('text/html');
-    if (isHtml || (requiredField && data?.[requiredField] === undefined)) {
+    if (
+      isHtmlPage(response) ||
+      (requiredField && response.data?.[requiredField] === undefined)
+    ) {
       throw new ApiError(
         'unexpected_response',
         `${route} returned a body that is not the API's`,
       );
     }
-    return data;
+    return response.data;
   }
 
   return {

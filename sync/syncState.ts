@@ -5,7 +5,7 @@
  * - `signedOut`: no account; the engine makes no request.
  * - `sessionExpired`: after a 401. Call `signIn`. No data is lost.
  * - `confirmAccountSwitch`: this phone's data was synced to another user. Call
- *   `confirmAccountSwitch` or `declineAccountSwitch`.
+ *   `confirmAccountSwitch` or `signOut`.
  * - `checkingKey`: the server has not yet said whether it holds a key. `failure`
  *   says why. The engine retries, and so does `syncNow`.
  * - `createPassphrase`: the account has no key. Call `createPassphrase`.

@@ -4,24 +4,45 @@ import {wipeLocalData} from '../../store/launch';
 import {selectIsLocked} from '../../store/lock';
 import {selectPlan} from '../../store/plan';
 import {selectReminderHour, setReminderHour} from '../../store/settings';
+import {lockScreen} from '../../views/lock/screens';
 import {renderApp} from '../support/renderApp';
 
 /** redux-persist writes one key per timer tick. */
 const PREFERENCE_WRITE_MS = 100;
 
-it('keeps the app lock on when the first read of the preferences fails', async () => {
-  const services = createFakeServices();
-  services.biometrics.outcome = 'failure';
-  const {getItem} = services.keyValueStorage;
-  const failingKeys = new Set(['persist:settings']);
-  services.keyValueStorage.getItem = key =>
-    failingKeys.delete(key)
-      ? Promise.reject(new Error('Injected read failure'))
-      : getItem(key);
+describe('with the app lock on', () => {
+  function launchWithFailingReads(failureCount: number) {
+    const services = createFakeServices();
+    services.biometrics.outcome = 'failure';
+    const {getItem} = services.keyValueStorage;
+    let readCount = 0;
+    services.keyValueStorage.getItem = key =>
+      key === 'persist:settings' && ++readCount <= failureCount
+        ? Promise.reject(new Error('Injected read failure'))
+        : getItem(key);
+    return renderApp({services, settings: {isAppLockEnabled: true}});
+  }
 
-  const app = await renderApp({services, settings: {isAppLockEnabled: true}});
+  it('is locked when the first read of the preferences fails', async () => {
+    const app = await launchWithFailingReads(1);
 
-  expect(selectIsLocked(app.store.getState())).toBe(true);
+    expect(selectIsLocked(app.store.getState())).toBe(true);
+  });
+
+  it('shows no document while the preferences are unreadable', async () => {
+    const app = await launchWithFailingReads(Infinity);
+
+    expect(app.getByText('No podemos abrir tus datos')).toBeVisible();
+  });
+
+  it('is locked after a retry reads the preferences', async () => {
+    const app = await launchWithFailingReads(2);
+    await setTimeout(PREFERENCE_WRITE_MS);
+
+    await app.press('Reintentar');
+
+    expect(app.getScreenName()).toBe(lockScreen.name);
+  });
 });
 
 it('stores a preference that met a full disk once there is space', async () => {

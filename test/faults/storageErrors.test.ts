@@ -20,10 +20,16 @@ describe('a full disk', () => {
     return {services, storage, draft, error, listener};
   }
 
-  it('rejects a save with storageFull, and tells no listener', async () => {
-    const {error, listener} = await saveOnFullDisk();
+  it('rejects a save with storageFull', async () => {
+    const {error} = await saveOnFullDisk();
 
-    expect([error.code, listener.mock.calls]).toEqual(['storageFull', []]);
+    expect(error.code).toBe('storageFull');
+  });
+
+  it('tells no listener', async () => {
+    const {listener} = await saveOnFullDisk();
+
+    expect(listener).not.toHaveBeenCalled();
   });
 
   it('leaves the previous version readable after a restart', async () => {
@@ -54,24 +60,30 @@ describe('an unreadable record', () => {
     ['newer', text => text.replace('"formatVersion":1', '"formatVersion":2')],
   ];
 
-  it.each(DAMAGES)(
-    'that is %s is counted and left untouched',
-    async (_, damage) => {
+  describe.each(DAMAGES)('that is %s', (_, damage) => {
+    async function loadWithDamage() {
       const {services, storage, document} = await openStorageWithDocument();
       const intact = await storage.records.save(buildDocument());
       const {entries} = services.keyValueStorage;
       const key = `document:${document.id}`;
       const damagedText = damage(entries.get(key)!);
       entries.set(key, damagedText);
-
       const result = await storage.records.load('document');
+      return {result, intact, damagedText, storedText: entries.get(key)};
+    }
 
-      expect([result, entries.get(key)]).toEqual([
-        {records: [intact], unreadableCount: 1},
-        damagedText,
-      ]);
-    },
-  );
+    it('is counted, while the others load', async () => {
+      const {result, intact} = await loadWithDamage();
+
+      expect(result).toEqual({records: [intact], unreadableCount: 1});
+    });
+
+    it('is left untouched', async () => {
+      const {damagedText, storedText} = await loadWithDamage();
+
+      expect(storedText).toBe(damagedText);
+    });
+  });
 });
 
 it('finds the documents when their index is corrupt', async () => {
@@ -88,16 +100,22 @@ it('finds the documents when their index is corrupt', async () => {
 });
 
 describe('a keystore error', () => {
+  it('rejects open with keystoreUnavailable', async () => {
+    const services = createFakeServices();
+    services.storageFaults.isKeystoreUnavailable = true;
+
+    await expect(openStorage(services)).rejects.toMatchObject({
+      code: 'keystoreUnavailable',
+    });
+  });
+
   it('creates no key on a first launch', async () => {
     const services = createFakeServices();
     services.storageFaults.isKeystoreUnavailable = true;
 
-    const error = await openStorage(services).catch(reason => reason);
+    await openStorage(services).catch(() => undefined);
 
-    expect([error.code, services.secureStorage.dump()]).toEqual([
-      'keystoreUnavailable',
-      {},
-    ]);
+    expect(services.secureStorage.dump()).toEqual({});
   });
 
   it('loses nothing when open is retried', async () => {
@@ -121,15 +139,20 @@ describe('data without its keystore key', () => {
     return {services, storage: createStorage(services)};
   }
 
-  it('rejects open with deviceKeyMissing, and writes nothing', async () => {
+  it('rejects open with deviceKeyMissing', async () => {
+    const {storage} = await loseKey();
+
+    await expect(storage.open()).rejects.toMatchObject({
+      code: 'deviceKeyMissing',
+    });
+  });
+
+  it('is not written to by open', async () => {
     const {services, storage} = await loseKey();
 
-    const error = await storage.open().catch(reason => reason);
+    await storage.open().catch(() => undefined);
 
-    expect([error.code, services.storageFaults.writeCount]).toEqual([
-      'deviceKeyMissing',
-      0,
-    ]);
+    expect(services.storageFaults.writeCount).toBe(0);
   });
 
   it('opens empty after a wipe', async () => {
@@ -145,14 +168,32 @@ describe('data without its keystore key', () => {
   });
 });
 
-it('refuses bytes that are no image, and leaves no file', async () => {
-  const {services, storage} = await openStorage();
-  const notAnImage = {bytes: new Uint8Array(8), width: 1, height: 1};
-  const photos = [...buildImages('front'), notAnImage];
+describe.each([
+  [
+    'invalidImage',
+    buildDocument({
+      photos: [
+        ...buildImages('front'),
+        {bytes: new Uint8Array(8), width: 1, height: 1},
+      ],
+    }),
+  ],
+  [
+    'recordTooLarge',
+    buildDocument({notes: 'x'.repeat(750_000), photos: buildImages('front')}),
+  ],
+])('a save that fails with %s', (code, draft) => {
+  it('rejects with that code', async () => {
+    const {storage} = await openStorage();
 
-  const error = await storage.records
-    .save(buildDocument({photos}))
-    .catch(reason => reason);
+    await expect(storage.records.save(draft)).rejects.toMatchObject({code});
+  });
 
-  expect([error.code, countFiles(services)]).toEqual(['invalidImage', 0]);
+  it('leaves no file', async () => {
+    const {services, storage} = await openStorage();
+
+    await storage.records.save(draft).catch(() => undefined);
+
+    expect(countFiles(services)).toBe(0);
+  });
 });

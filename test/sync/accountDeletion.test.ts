@@ -30,6 +30,16 @@ it.each([
   expect(await phone.engine.deleteAccount()).toBe(expectedOutcome);
 });
 
+it('is done when a proxy labels the empty 200 as HTML', async () => {
+  const phone = await launchSignedInPhone(server);
+  interceptRequests(phone, 'DELETE /account', async (_config, send) => ({
+    ...(await send()),
+    headers: {'content-type': 'text/html'},
+  }));
+
+  expect(await phone.engine.deleteAccount()).toBe('done');
+});
+
 it('stays signed in when the request is lost', async () => {
   const phone = await launchSignedInPhone(server);
   interceptRequests(phone, 'DELETE /account', loseRequest);

@@ -116,23 +116,31 @@ describe('switching accounts', () => {
   it('signs out when the user declines', async () => {
     const phone = await beginSwitch();
 
-    await phone.engine.declineAccountSwitch();
+    await phone.engine.signOut();
 
     expect(phone.state.accountStep).toBe('signedOut');
   });
 
-  it('from A to B to A loses nothing and uploads nothing to B', async () => {
-    const phone = await beginSwitch();
-    await phone.engine.declineAccountSwitch();
+  describe('from A to B to A', () => {
+    beforeEach(async () => {
+      const phone = await beginSwitch();
+      await phone.engine.signOut();
+      await phone.signIn();
+    });
 
-    await phone.signIn();
+    it('loses nothing', async () => {
+      const phoneOfA = await launchSignedInPhone(server);
 
-    const phoneOfA = await launchSignedInPhone(server);
-    const phoneOfB = await launchSignedInPhone(server, 'second-account');
-    expect([
-      await phoneOfA.getPhotosByTitle(),
-      await phoneOfB.getPhotosByTitle(),
-    ]).toEqual([{edited: ['original photo']}, {}]);
+      expect(await phoneOfA.getPhotosByTitle()).toEqual({
+        edited: ['original photo'],
+      });
+    });
+
+    it('uploads nothing to B', async () => {
+      const phoneOfB = await launchSignedInPhone(server, 'second-account');
+
+      expect(await phoneOfB.getTitles()).toEqual([]);
+    });
   });
 
   it('uploads records and photos once the user confirms', async () => {

@@ -46,12 +46,18 @@ describe('createPassphrase', () => {
     const loser = await launchPhoneAtPassphraseStep();
     await winner.engine.createPassphrase(PASSPHRASE);
 
+    await loser.engine.createPassphrase(OTHER_PASSPHRASE);
+
+    expect(loser.state.accountStep).toBe('enterPassphrase');
+  });
+
+  it('resolves keyExists for the loser of a race', async () => {
+    const loser = await launchPhoneAtPassphraseStep();
+    await launchSignedInPhone(server);
+
     const outcome = await loser.engine.createPassphrase(OTHER_PASSPHRASE);
 
-    expect([outcome, loser.state.accountStep]).toEqual([
-      'keyExists',
-      'enterPassphrase',
-    ]);
+    expect(outcome).toBe('keyExists');
   });
 
   it('succeeds when repeated after a lost response', async () => {

@@ -29,12 +29,11 @@ describe('uploads', () => {
     ]);
   });
 
-  it.each([
+  describe.each([
     ['no response', loseRequest, 'unreachable'],
     ['a rejection', respondWith(413, 'file_too_large'), 'rejected'],
-  ])(
-    'delay only their own record after %s',
-    async (_, interceptor, failure) => {
+  ])('of which one meets %s', (_, interceptor, failure) => {
+    async function syncWithFailingUpload() {
       const phone = await launchSignedInPhone(server);
       phone.disconnect();
       const {photos} = await phone.addDocument({
@@ -46,16 +45,24 @@ describe('uploads', () => {
         `PUT /files/${photos[0].remoteKey}`,
         interceptor,
       );
-
       await phone.reconnect();
+      return phone;
+    }
+
+    it('leave its record pending', async () => {
+      const {state} = await syncWithFailingUpload();
+
+      expect(state).toMatchObject({status: 'failed', failure, pendingCount: 1});
+    });
+
+    it('do not delay the other record', async () => {
+      await syncWithFailingUpload();
 
       const newPhone = await launchSignedInPhone(server);
-      expect([phone.state, await newPhone.getTitles()]).toMatchObject([
-        {status: 'failed', failure, pendingCount: 1},
-        ['other'],
-      ]);
-    },
-  );
+
+      expect(await newPhone.getTitles()).toEqual(['other']);
+    });
+  });
 
   it('report a full account, while records without new photos still sync', async () => {
     const {first, document} = await launchPhonePair(server);

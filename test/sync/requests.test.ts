@@ -177,6 +177,16 @@ describe('the state', () => {
     });
   });
 
+  it('is failed, not off, while the session cannot be read', async () => {
+    const phone = await launchSignedInPhone(server);
+    phone.services.storageFaults.isKeystoreUnavailable = true;
+
+    phone.engine.start();
+    await phone.sync();
+
+    expect(phone.state.status).toBe('failed');
+  });
+
   it('is no longer up to date when a save resolves', async () => {
     const phone = await launchSignedInPhone(server);
 

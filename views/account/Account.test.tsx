@@ -47,14 +47,13 @@ it('shows the pending count while offline', async () => {
   expect(await app.findByText(/Falta 1 cambio/)).toBeVisible();
 });
 
-it('asks to sign in again after a 401, and keeps the documents', async () => {
+it('asks to sign in again after a 401', async () => {
   const app = await openAccount();
   await server.query('DELETE FROM sessions');
 
   await app.press('Sincronizar ahora');
 
   expect(await app.findByText('Inicia sesión', {}, SYNC_WAIT)).toBeVisible();
-  expect(app.store.getState().documents.ids).toHaveLength(1);
 });
 
 it('keeps the documents after signing out', async () => {
@@ -94,17 +93,38 @@ describe('deleting data', () => {
   const waitForWelcome = app =>
     app.findByText('Continuar sin cuenta', {}, SYNC_WAIT);
 
-  it('everywhere removes the account and the documents', async () => {
+  it('everywhere removes the account', async () => {
     const app = await openAccount();
 
     await chooseDeletion(app, /Borrar de todas partes/);
     await waitForWelcome(app);
 
     expect(await server.query('SELECT id FROM users')).toEqual([]);
+  });
+
+  it("everywhere removes the phone's documents", async () => {
+    const app = await openAccount();
+
+    await chooseDeletion(app, /Borrar de todas partes/);
+    await waitForWelcome(app);
+
     expect(app.store.getState().documents.ids).toEqual([]);
   });
 
-  it('everywhere wipes nothing when the server is unreachable', async () => {
+  it.each([
+    ['without a connection', saveHuntOffline],
+    ['after a 401', () => server.query('DELETE FROM sessions')],
+  ])('everywhere wipes nothing %s', async (_, preventDeletion) => {
+    const app = await openAccount();
+    await preventDeletion(app);
+
+    await chooseDeletion(app, /Borrar de todas partes/);
+    await app.findDialog();
+
+    expect(app.store.getState().documents.ids).toHaveLength(1);
+  });
+
+  it('everywhere says that the data is still here when it fails', async () => {
     const app = await openAccount();
     await saveHuntOffline(app);
 
@@ -113,7 +133,6 @@ describe('deleting data', () => {
     expect((await app.findDialog()).message).toMatch(
       /Los datos de este móvil siguen aquí/,
     );
-    expect(app.store.getState().documents.ids).toHaveLength(1);
   });
 
   it("from this phone keeps the server's records", async () => {

@@ -51,7 +51,7 @@ export function SignInStep(): ReactElement {
 export function AccountSwitchStep(): ReactElement {
   const {formatMessage} = useIntl();
   const confirm = useAccountAction(commands => commands.confirmAccountSwitch());
-  const decline = useAccountAction(commands => commands.declineAccountSwitch());
+  const decline = useAccountAction(commands => commands.signOut());
   return (
     <StepScreen
       icon="swap"

@@ -15,7 +15,7 @@ export const messages = createMessages('account', {
     'No has terminado de iniciar sesión. Puedes intentarlo cuando quieras.',
   switchTitle: 'Estos datos son de otra cuenta',
   switchMessage:
-    'Lo que hay en este móvil se guardaba en otra cuenta de Apple. Si sigues, se añadirá a la cuenta con la que acabas de entrar.',
+    'Lo que hay en este móvil se guardaba en otra cuenta de Apple, o en una copia que se ha borrado. Si sigues, se añadirá a la cuenta con la que acabas de entrar.',
   switchConfirm: 'Añadirlos a esta cuenta',
   switchDecline: 'No, cerrar sesión',
   checkingKey: 'Comprobando tu cuenta…',
@@ -102,7 +102,7 @@ export const failureMessages = createMessages<FailureCause>('syncFailures', {
   offline: 'No hay cobertura. Vuelve a intentarlo cuando la tengas.',
   unreachable: 'No hemos podido conectar. Vuelve a intentarlo en un rato.',
   sessionExpired:
-    'Tu sesión ha caducado. Inicia sesión otra vez: no se ha perdido nada.',
+    'Tu sesión ha caducado. Inicia sesión otra vez: en este móvil no se ha perdido nada.',
   serverStorageFull:
     'Tu copia está llena. Borra fotos que no necesites; el espacio se libera en un día.',
   phoneStorageFull:
