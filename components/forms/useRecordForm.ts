@@ -21,7 +21,7 @@ export function useRecordForm<Values extends FormikValues>({
   onSubmit,
 }: Options<Values>): FormikContextType<Values> {
   const [initialValues] = useState(storedValues ?? emptyValues);
-  const form = useFormik<Values>({
+  const form: FormikContextType<Values> = useFormik({
     initialValues,
     validationSchema,
     onSubmit: edited =>
@@ -33,6 +33,6 @@ export function useRecordForm<Values extends FormikValues>({
       ),
   });
   // Formik clones `initialValues`, and an unedited field stays identical to that clone.
-  const [initial] = useState(form.values);
+  const [initial] = useState<Values>(form.values);
   return form;
 }

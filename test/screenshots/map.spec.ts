@@ -111,6 +111,21 @@ test('map download', async ({openApp, captureScreen}) => {
   await captureScreen('map-offline-close');
   await openDownload(app);
   await captureScreen('map-download-offline');
+
+  await app.pressBack();
+  await press(app, /Coto El Robledo/);
+  await press(app, 'Editar este coto');
+  await press(app, /^Puestos/);
+  await app.updateSettings({position: SAMPLE_POSITIONS.outside});
+  await press(app, 'Añadir un puesto');
+  await press(app, 'Marcar aquí');
+  await press(app, 'Añadir');
+  await press(app, 'Listo');
+  await press(app, 'Guardar');
+  await expect(app.screen.getByText('Falta una parte')).toBeVisible();
+  await captureScreen('map-partial');
+  await openAreas(app);
+  await captureScreen('map-areas-partial');
 });
 
 test('2,000 stands and a long name', async ({openApp, captureScreen}) => {

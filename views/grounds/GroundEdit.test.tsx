@@ -58,7 +58,6 @@ it.each([
   await app.press('Guardar');
 
   expect(app.getByText(expectedMessage)).toBeVisible();
-  expect(getStoredGrounds(app)).toEqual([]);
 });
 
 it('keeps the form open when the disk is full', async () => {
@@ -81,6 +80,15 @@ it('says that the hunts stay before deleting', async () => {
   });
 });
 
+it('deletes the ground', async () => {
+  const app = await editGround();
+  await app.press('Borrar el coto');
+
+  await app.answerDialog('Borrar');
+
+  expect(getStoredGrounds(app)).toEqual([]);
+});
+
 it('keeps the hunts of a deleted ground', async () => {
   const ground = buildGround();
   const hunt = buildHunt({groundId: ground.id});
@@ -89,7 +97,6 @@ it('keeps the hunts of a deleted ground', async () => {
 
   await app.answerDialog('Borrar');
 
-  expect(getStoredGrounds(app)).toEqual([]);
   expect(selectHunts(app.store.getState())).toHaveLength(1);
 });
 

@@ -6,6 +6,7 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Touchable} from '../../components/Touchable';
+import {useHasLargeText} from '../../components/useHasLargeText';
 import type {Hunt} from '../../domain/hunts/hunt';
 import {useNavigation} from '../../helpers/navigation';
 import {createUseStyles} from '../../helpers/styles';
@@ -20,7 +21,7 @@ import {
 import {selectToday} from '../../store/time';
 import {AddHuntCard} from './AddHuntCard';
 import {DateTile} from './DateTile';
-import {formatOwnStand, formatShortStart} from './formatHunt';
+import {formatFullStart, formatOwnStand, formatShortStart} from './formatHunt';
 import {HuntBadges} from './HuntBadges';
 import {messages} from './messages';
 import {huntDetailScreen} from './screens';
@@ -33,22 +34,21 @@ function HuntCard({hunt}: {hunt: Hunt}): ReactElement {
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const isCompact = useIsCompact();
+  const hasDateTile = !useHasLargeText();
+  const formatStart = hasDateTile ? formatShortStart : formatFullStart;
   return (
     <Card>
       <View>
         <Touchable
           onPress={() => navigation.open(huntDetailScreen, {huntId: hunt.id})}
           style={styles.summary}>
-          <DateTile instant={hunt.startsAt} isHighlighted />
+          {hasDateTile && <DateTile instant={hunt.startsAt} isHighlighted />}
           <View style={styles.text}>
             <AppText variant={isCompact ? 'bodyBold' : 'title'}>
               {hunt.title}
             </AppText>
             <AppText variant="detail" color="textSecondary">
-              {joinDetails([
-                formatShortStart(hunt, today),
-                formatOwnStand(hunt),
-              ])}
+              {joinDetails([formatStart(hunt, today), formatOwnStand(hunt)])}
             </AppText>
           </View>
           <Icon name="right" size={16} color="textSecondary" />

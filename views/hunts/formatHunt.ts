@@ -15,14 +15,18 @@ import {messages} from './messages';
 const MAX_DAYS_WITHOUT_YEAR = 180;
 const MAX_RELATIVE_DAYS = 60;
 
+const ADJACENT_DAY_MESSAGES = new Map([
+  [-1, messages.yesterday],
+  [0, messages.today],
+  [1, messages.tomorrow],
+]);
+
 function countDaysUntil({startsAt}: Hunt, today: CalendarDate): number {
   return countDaysBetween(today, toCalendarDate(startsAt));
 }
 
 function getAdjacentDayName(dayCount: number): string | undefined {
-  const message = [messages.yesterday, messages.today, messages.tomorrow][
-    dayCount + 1
-  ];
+  const message = ADJACENT_DAY_MESSAGES.get(dayCount);
   return message && intl.formatMessage(message);
 }
 
@@ -32,14 +36,20 @@ export function formatHuntDate({startsAt}: Hunt, today: CalendarDate): string {
   return `${weekday} ${formatLongDate(toCalendarDate(startsAt), today)}`;
 }
 
+/** "Sábado 16 de enero, 8:30" */
+export function formatFullStart(hunt: Hunt, today: CalendarDate): string {
+  return `${formatHuntDate(hunt, today)}, ${formatTime(hunt.startsAt)}`;
+}
+
 /** "Mañana, 8:30" or "Sábado, 8:30", to go beside the date tile. */
 export function formatShortStart(hunt: Hunt, today: CalendarDate): string {
   const dayCount = countDaysUntil(hunt, today);
+  if (dayCount > MAX_DAYS_WITHOUT_YEAR) {
+    return formatFullStart(hunt, today);
+  }
   const day =
-    dayCount > MAX_DAYS_WITHOUT_YEAR
-      ? formatHuntDate(hunt, today)
-      : getAdjacentDayName(dayCount) ??
-        capitalize(formatInstant(hunt.startsAt, 'EEEE'));
+    getAdjacentDayName(dayCount) ??
+    capitalize(formatInstant(hunt.startsAt, 'EEEE'));
   return `${day}, ${formatTime(hunt.startsAt)}`;
 }
 
@@ -53,7 +63,7 @@ export function formatLongStart(hunt: Hunt, today: CalendarDate): string {
       count,
     });
   return joinDetails([
-    `${formatHuntDate(hunt, today)}, ${formatTime(hunt.startsAt)}`,
+    formatFullStart(hunt, today),
     count <= MAX_RELATIVE_DAYS && relativeDay,
   ]);
 }

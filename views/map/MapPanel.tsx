@@ -1,19 +1,27 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 const MAX_HEIGHT_RATIO = 0.5;
 
+interface Props {
+  /** The main button, which stays in view below `children`. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
 /** A screen footer that scrolls, so that large text leaves room for the map. */
-export function MapPanel({children}: {children: ReactNode}): ReactElement {
+export function MapPanel({action, children}: Props): ReactElement {
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={{maxHeight}}
-      contentContainerStyle={styles.content}>
-      {children}
-    </ScrollView>
+    <View style={[styles.stack, {maxHeight}]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.stack}>
+        {children}
+      </ScrollView>
+      {action}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({content: {gap: 8}});
+const styles = StyleSheet.create({stack: {gap: 8}});

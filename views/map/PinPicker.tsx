@@ -91,7 +91,14 @@ export function PinPicker({
   }
 
   const footer = (
-    <MapPanel>
+    <MapPanel
+      action={
+        <Button
+          label={formatMessage(messages.usePin)}
+          isDisabled={!center}
+          onPress={() => center && pickPosition(center)}
+        />
+      }>
       {status === 'found' ? (
         <AppText variant="caption" color="textSecondary" isCentered>
           {formatMessage(messages.markHereHint, {
@@ -107,11 +114,6 @@ export function PinPicker({
         label={formatMessage(messages.markHere)}
         isDisabled={!position}
         onPress={() => position && pickPosition(position)}
-      />
-      <Button
-        label={formatMessage(messages.usePin)}
-        isDisabled={!center}
-        onPress={() => center && pickPosition(center)}
       />
     </MapPanel>
   );

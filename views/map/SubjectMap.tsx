@@ -17,17 +17,17 @@ import {
 import type {MapSubject} from '../../domain/geo/mapSubject';
 import {useNavigation, useStatusBarStyle} from '../../helpers/navigation';
 import {SCREEN_MARGIN} from '../../helpers/theme';
-import {useIsCompact} from '../../helpers/useIsCompact';
 import {groundEditScreen} from '../grounds/screens';
 import {GroundCard} from './GroundCard';
 import {GuidanceCard} from './GuidanceCard';
 import {messages} from './messages';
 import {mapDownloadScreen, targetSheet} from './screens';
 import {getTargets, type Target, type TargetId} from './targets';
+import {useMeasuredHeight} from './useMeasuredHeight';
 
 const CARD_MARGIN = 12;
-const GROUND_CARD_HEIGHT = 60;
-const COMPACT_GROUND_CARD_HEIGHT = 80;
+// The first camera is fitted before the cards are measured.
+const ESTIMATED_GROUND_CARD_HEIGHT = 80;
 const ESTIMATED_GUIDANCE_HEIGHT = 88;
 
 interface Props {
@@ -41,15 +41,11 @@ export function SubjectMap({subject, onChooseGround}: Props): ReactElement {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const groundCardHeight = useIsCompact()
-    ? COMPACT_GROUND_CARD_HEIGHT
-    : GROUND_CARD_HEIGHT;
   const mapRef = useRef<MapController>(null);
   const positionState = usePosition();
   const {position} = positionState;
-  const [guidanceHeight, setGuidanceHeight] = useState(
-    ESTIMATED_GUIDANCE_HEIGHT,
-  );
+  const groundCard = useMeasuredHeight(ESTIMATED_GROUND_CARD_HEIGHT);
+  const guidanceCard = useMeasuredHeight(ESTIMATED_GUIDANCE_HEIGHT);
   // The map is light in both themes.
   useStatusBarStyle('dark');
 
@@ -94,8 +90,8 @@ export function SubjectMap({subject, onChooseGround}: Props): ReactElement {
         requestedTarget ? getPointBounds(requestedTarget) : overviewBounds
       }
       padding={{
-        top: insets.top + CARD_MARGIN + groundCardHeight,
-        bottom: CARD_MARGIN + guidanceHeight,
+        top: insets.top + CARD_MARGIN + groundCard.height,
+        bottom: CARD_MARGIN + guidanceCard.height,
       }}
       {...points}
       position={position}
@@ -115,61 +111,67 @@ export function SubjectMap({subject, onChooseGround}: Props): ReactElement {
       onStandPress={setSelectedId}
       onOwnStandPress={() => setSelectedId('stand')}
       onMeetingPointPress={() => setSelectedId('meetingPoint')}>
-      <View style={[styles.overlay, {top: insets.top + CARD_MARGIN}]}>
-        <GroundCard subject={subject} onPress={onChooseGround} />
-      </View>
-      <View
-        style={[styles.buttons, {bottom: 2 * CARD_MARGIN + guidanceHeight}]}>
-        {ground && (
-          <MapButton
-            icon="cloud-download"
-            label={formatMessage(messages.download)}
-            onPress={() =>
-              navigation.open(mapDownloadScreen, {groundId: ground.id})
-            }
+      <View style={[styles.overlay, {marginTop: insets.top}]}>
+        <View onLayout={groundCard.handleLayout}>
+          <GroundCard subject={subject} onPress={onChooseGround} />
+        </View>
+        <View style={styles.buttons}>
+          {ground && (
+            <MapButton
+              icon="cloud-download"
+              label={formatMessage(messages.download)}
+              onPress={() =>
+                navigation.open(mapDownloadScreen, {groundId: ground.id})
+              }
+            />
+          )}
+          {overviewBounds && (
+            <MapButton
+              icon="fullscreen"
+              label={formatMessage(messages.showAll)}
+              onPress={() => mapRef.current?.fitBounds(overviewBounds)}
+            />
+          )}
+          {position && (
+            <MapButton
+              icon="aim"
+              label={formatMessage(mapViewMessages.showPosition)}
+              onPress={() =>
+                mapRef.current?.fitBounds(
+                  includeNearbyPoint(getPointBounds(position), target ?? null),
+                )
+              }
+            />
+          )}
+        </View>
+        <View onLayout={guidanceCard.handleLayout}>
+          <GuidanceCard
+            target={target}
+            hasTargets={targets.length > 0}
+            boundary={ground?.boundary ?? null}
+            positionState={positionState}
+            onPress={chooseTarget}
           />
-        )}
-        {overviewBounds && (
-          <MapButton
-            icon="fullscreen"
-            label={formatMessage(messages.showAll)}
-            onPress={() => mapRef.current?.fitBounds(overviewBounds)}
-          />
-        )}
-        {position && (
-          <MapButton
-            icon="aim"
-            label={formatMessage(mapViewMessages.showPosition)}
-            onPress={() =>
-              mapRef.current?.fitBounds(
-                includeNearbyPoint(getPointBounds(position), target ?? null),
-              )
-            }
-          />
-        )}
-      </View>
-      <View
-        style={[styles.overlay, {bottom: CARD_MARGIN}]}
-        onLayout={({nativeEvent: {layout}}) =>
-          setGuidanceHeight(height => layout.height || height)
-        }>
-        <GuidanceCard
-          target={target}
-          hasTargets={targets.length > 0}
-          boundary={ground?.boundary ?? null}
-          positionState={positionState}
-          onPress={chooseTarget}
-        />
+        </View>
       </View>
     </GroundMapView>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN},
+  overlay: {
+    flex: 1,
+    gap: CARD_MARGIN,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: CARD_MARGIN,
+    pointerEvents: 'box-none',
+  },
+  // A column at the right edge, which wraps when large text leaves little height.
   buttons: {
-    position: 'absolute',
-    right: SCREEN_MARGIN,
+    flex: 1,
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    justifyContent: 'flex-end',
     gap: 10,
     pointerEvents: 'box-none',
   },

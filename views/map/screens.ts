@@ -15,12 +15,14 @@ export const pinPickerScreen = defineScreen({
 export const mapDownloadScreen = defineScreen({
   name: 'MapDownload',
   presentation: 'modal',
-  importComponent: async () => (await import('./MapDownload')).MapDownload,
+  importComponent: async () =>
+    (await import('./downloads/MapDownload')).MapDownload,
 });
 
 export const tileAreasScreen = defineScreen({
   name: 'TileAreas',
-  importComponent: async () => (await import('./TileAreas')).TileAreas,
+  importComponent: async () =>
+    (await import('./downloads/TileAreas')).TileAreas,
 });
 
 export const targetSheet = defineScreen({

@@ -60,12 +60,19 @@ it('shows the hectares while drawing', async () => {
   expect(app.getByText('382 ha')).toBeVisible();
 });
 
-it('zooms in instead of drawing on a map of the whole country', async () => {
+it('draws nothing on a map of the whole country', async () => {
   const app = await openEditor({boundary: null}, 5);
 
   await pressMap(app, [CENTER]);
 
   expect(app.getByText('0 puntos')).toBeVisible();
+});
+
+it('zooms in when a map of the whole country is pressed', async () => {
+  const app = await openEditor({boundary: null}, 5);
+
+  await pressMap(app, [CENTER]);
+
   expect(app.getByTestId('map-view').props.camera.zoom).toBeGreaterThan(7);
 });
 

@@ -1,21 +1,16 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
 import {useLeaveGuard} from '../../../components/forms/useLeaveGuard';
 import {Header} from '../../../components/Header';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {menuSheet} from '../../../components/screens';
 import type {MenuItem} from '../../../components/sheets/MenuSheet';
-import {
-  removeRing,
-  removeVertex,
-  startPart,
-} from '../../../domain/grounds/boundaryDraft';
+import {removeRing, startPart} from '../../../domain/grounds/boundaryDraft';
 import {useNavigation} from '../../../helpers/navigation';
 import type {GeometryEditorProps} from '../GeometryCard';
-import {boundaryMessages, messages} from '../messages';
+import {boundaryMessages} from '../messages';
+import {BoundaryActions} from './BoundaryActions';
 import {BoundaryMap} from './BoundaryMap';
 import {BoundarySummary} from './BoundarySummary';
 import {useBoundaryDraft} from './useBoundaryDraft';
@@ -28,9 +23,7 @@ export function BoundaryEdit({
   const navigation = useNavigation();
   const editor = useBoundaryDraft(ground.boundary);
   const leaveScreen = useLeaveGuard(editor.hasChanges);
-  const {draft, vertices, selectedIndex, applyDraft} = editor;
-  const selected = selectedIndex === null ? null : vertices[selectedIndex];
-  const isComplete = editor.incompleteRings.length === 0;
+  const {draft, vertices, selectedVertex, applyDraft} = editor;
 
   function openMenu(): void {
     const items: MenuItem[] = [];
@@ -38,7 +31,7 @@ export function BoundaryEdit({
       detail: formatMessage(boundaryMessages.undoable),
       isDestructive: true,
     };
-    if (isComplete) {
+    if (editor.incompleteRings.length === 0) {
       items.push({
         icon: 'plus',
         label: formatMessage(boundaryMessages.addPart),
@@ -46,16 +39,16 @@ export function BoundaryEdit({
         onPress: () => applyDraft(startPart(draft)),
       });
     }
-    if (selected && draft.length > 1) {
+    if (selectedVertex && draft.length > 1) {
       items.push({
         ...removalProps,
         icon: 'minus',
         label: formatMessage(
-          draft[selected.ringIndex].isHole
+          draft[selectedVertex.ringIndex].isHole
             ? boundaryMessages.removeHole
             : boundaryMessages.removePart,
         ),
-        onPress: () => applyDraft(removeRing(draft, selected.ringIndex)),
+        onPress: () => applyDraft(removeRing(draft, selectedVertex.ringIndex)),
       });
     }
     items.push({
@@ -96,41 +89,7 @@ export function BoundaryEdit({
   const footer = (
     <>
       <BoundarySummary editor={editor} />
-      <View style={styles.actions}>
-        {selected ? (
-          <>
-            <Button
-              variant="destructive"
-              label={formatMessage(boundaryMessages.removeVertex)}
-              onPress={() => applyDraft(removeVertex(draft, selected))}
-              style={styles.action}
-            />
-            <Button
-              variant="tonal"
-              label={formatMessage(boundaryMessages.deselect)}
-              onPress={() => editor.selectVertex(null)}
-              style={styles.action}
-            />
-          </>
-        ) : (
-          <>
-            <Button
-              variant="tonal"
-              icon="rollback"
-              label={formatMessage(boundaryMessages.undo)}
-              isDisabled={!editor.hasChanges}
-              onPress={editor.undoChange}
-              style={styles.action}
-            />
-            <Button
-              label={formatMessage(messages.done)}
-              isDisabled={!isComplete}
-              onPress={finishEditing}
-              style={styles.action}
-            />
-          </>
-        )}
-      </View>
+      <BoundaryActions editor={editor} onFinish={finishEditing} />
     </>
   );
   return (
@@ -139,8 +98,3 @@ export function BoundaryEdit({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  action: {flexGrow: 1},
-});

@@ -57,8 +57,8 @@ export function BoundaryMap({ground, editor}: Props): ReactElement {
       mapRef.current?.fitBounds(
         getVisibleBounds({center: point, zoom: zoom + ZOOM_STEP}, windowSize),
       );
-    } else if (selectedIndex !== null) {
-      applyDraft(moveVertex(draft, vertices[selectedIndex], point));
+    } else if (editor.selectedVertex) {
+      applyDraft(moveVertex(draft, editor.selectedVertex, point));
     } else if (hasRoomForVertex(draft)) {
       applyDraft(addVertex(draft, point, zoom));
     } else {

@@ -18,6 +18,7 @@ export interface BoundaryEditor {
   hasCrossing: boolean;
   /** An index of `vertices`. */
   selectedIndex: number | null;
+  selectedVertex: Vertex | null;
   hasChanges: boolean;
   selectVertex(index: number | null): void;
   /** Adds an undo step and clears the selection. */
@@ -43,6 +44,8 @@ export function useBoundaryDraft(initial: Boundary | null): BoundaryEditor {
     ...derived,
     draft,
     selectedIndex,
+    selectedVertex:
+      selectedIndex === null ? null : derived.vertices[selectedIndex],
     hasChanges: history.length > 1,
     selectVertex: setSelectedIndex,
     applyDraft(nextDraft) {

@@ -202,11 +202,19 @@ it('replaces the stands when they are not kept', async () => {
   expect((await saveGround(app)).stands).toMatchObject([{name: '7'}]);
 });
 
-it('refuses a resulting ground of 2,001 stands', async () => {
-  const app = await previewFile(buildGpx(buildWaypoint('7')), {
-    stands: buildStandGrid(2000),
+describe('a resulting ground of 2,001 stands', () => {
+  const previewExtraStand = () =>
+    previewFile(buildGpx(buildWaypoint('7')), {stands: buildStandGrid(2000)});
+
+  it('is explained', async () => {
+    const app = await previewExtraStand();
+
+    expect(app.getByText(/serían 2001 puestos/)).toBeVisible();
   });
 
-  expect(app.getByText(/serían 2001 puestos/)).toBeVisible();
-  expect(app.getByRole('button', {name: 'Importar'})).toBeDisabled();
+  it('cannot be imported', async () => {
+    const app = await previewExtraStand();
+
+    expect(app.getByRole('button', {name: 'Importar'})).toBeDisabled();
+  });
 });

@@ -5,6 +5,7 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {Touchable} from '../../../components/Touchable';
+import {useHasLargeText} from '../../../components/useHasLargeText';
 import {getHuntStandPosition} from '../../../domain/geo/huntStand';
 import type {Ground} from '../../../domain/grounds/ground';
 import type {Hunt} from '../../../domain/hunts/hunt';
@@ -69,6 +70,7 @@ export function StandCard({hunt, isUpcoming}: Props): ReactElement {
     (stand: OwnStand) => dispatch(saveOwnStand(hunt.id, stand)),
     formatMessage(messages.saveStandFailed),
   );
+  const hasLargeText = useHasLargeText();
   const standName = formatOwnStand(hunt);
   const ownStandLabel = formatMessage(messages.ownStand);
   const missingStandText = formatMessage(
@@ -89,9 +91,11 @@ export function StandCard({hunt, isUpcoming}: Props): ReactElement {
         title={standName ?? ownStandLabel}
         subtitle={standName ? ownStandLabel : missingStandText}
         trailing={
-          <AppText variant="detailStrong" color="primary">
-            {formatMessage(standName ? messages.change : messages.choose)}
-          </AppText>
+          hasLargeText ? undefined : (
+            <AppText variant="detailStrong" color="primary">
+              {formatMessage(standName ? messages.change : messages.choose)}
+            </AppText>
+          )
         }
         onPress={() =>
           navigation.open(standSheet, {

@@ -78,7 +78,7 @@ export function StandSheet({groundId, value, onChange}: Props): ReactElement {
   }
 
   const header = (
-    <View style={styles.section}>
+    <View style={styles.header}>
       <LabeledInput
         label={formatMessage(messages.standLabel)}
         value={label}
@@ -89,22 +89,31 @@ export function StandSheet({groundId, value, onChange}: Props): ReactElement {
         onChangeText={setLabel}
         onSubmitEditing={saveLabel}
       />
-      {hasLabel && (
-        <Button
-          label={formatMessage(messages.saveLabel, {label: label.trim()})}
-          onPress={saveLabel}
-        />
-      )}
     </View>
   );
-  const actions = (
-    <View style={styles.actions}>
+  const pinLabel = formatMessage(messages.markOnMap);
+  const actions = hasLabel ? (
+    <>
+      <Button
+        label={formatMessage(messages.saveLabel, {label: label.trim()})}
+        onPress={saveLabel}
+        style={styles.mainAction}
+      />
+      <IconButton
+        icon="environment"
+        label={pinLabel}
+        background="primaryContainer"
+        onPress={pickPin}
+      />
+    </>
+  ) : (
+    <>
       <Button
         variant="secondary"
         icon="environment"
-        label={formatMessage(messages.markOnMap)}
+        label={pinLabel}
         onPress={pickPin}
-        style={styles.pinButton}
+        style={styles.mainAction}
       />
       {hasOwnStand(value) && (
         <IconButton
@@ -114,7 +123,7 @@ export function StandSheet({groundId, value, onChange}: Props): ReactElement {
           onPress={() => chooseStand(NO_STAND)}
         />
       )}
-    </View>
+    </>
   );
   const cellWidth = {width: `${100 / columnCount}%`} as const;
   return (
@@ -137,14 +146,14 @@ export function StandSheet({groundId, value, onChange}: Props): ReactElement {
           </View>
         )}
       />
-      {actions}
+      <View style={styles.actions}>{actions}</View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: SCREEN_MARGIN - 4},
-  section: {gap: 8, paddingHorizontal: 4, paddingVertical: 8},
+  header: {paddingHorizontal: 4, paddingVertical: 8},
   cell: {padding: 4},
   actions: {
     flexDirection: 'row',
@@ -153,5 +162,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 8,
   },
-  pinButton: {flex: 1},
+  mainAction: {flex: 1},
 });

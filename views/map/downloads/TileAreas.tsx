@@ -1,35 +1,35 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
-import {Header} from '../../components/Header';
-import {ListRow} from '../../components/ListRow';
-import {LoadingState} from '../../components/LoadingState';
-import {RecordsGate} from '../../components/RecordsGate';
-import {Screen} from '../../components/Screen';
-import {SectionTitle} from '../../components/SectionTitle';
-import {useNavigation} from '../../helpers/navigation';
-import {commonMessages} from '../../i18n/commonMessages';
-import {formatByteSize} from '../../i18n/text';
-import {useServices} from '../../services/context';
-import {selectGrounds} from '../../store/grounds';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {Header} from '../../../components/Header';
+import {ListRow} from '../../../components/ListRow';
+import {LoadingState} from '../../../components/LoadingState';
+import {RecordsGate} from '../../../components/RecordsGate';
+import {Screen} from '../../../components/Screen';
+import {SectionTitle} from '../../../components/SectionTitle';
+import {useNavigation} from '../../../helpers/navigation';
+import {commonMessages} from '../../../i18n/commonMessages';
+import {formatByteSize} from '../../../i18n/text';
+import {useServices} from '../../../services/context';
+import {selectGrounds} from '../../../store/grounds';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {
   reloadTileAreas,
   selectDownloadedBytes,
   selectTileAreas,
   selectTileAreasStatus,
-} from '../../store/tileAreas';
-import {groundEditScreen} from '../grounds/screens';
-import {DownloadsUnavailable} from './DownloadsUnavailable';
-import {formatGroundSummary} from './groundSummary';
+} from '../../../store/tileAreas';
+import {groundEditScreen} from '../../grounds/screens';
+import {formatGroundSummary} from '../groundSummary';
 import {
   downloadMessages as messages,
   messages as mapMessages,
-} from './messages';
-import {mapDownloadScreen} from './screens';
+} from '../messages';
+import {mapDownloadScreen} from '../screens';
+import {DownloadsUnavailable} from './DownloadsUnavailable';
 import {TileAreaCard} from './TileAreaCard';
 
 function NoAreas(): ReactElement {

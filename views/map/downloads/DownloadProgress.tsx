@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {ProgressBar} from '../../components/ProgressBar';
-import {useAppSelector} from '../../store/hooks';
-import {selectDownloadPercent} from '../../store/tileAreas';
-import {downloadMessages as messages} from './messages';
+import {AppText} from '../../../components/AppText';
+import {ProgressBar} from '../../../components/ProgressBar';
+import {useAppSelector} from '../../../store/hooks';
+import {selectDownloadPercent} from '../../../store/tileAreas';
+import {downloadMessages as messages} from '../messages';
 
 export function DownloadProgress({areaId}: {areaId: string}): ReactElement {
   const {formatMessage} = useIntl();

@@ -1,27 +1,27 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {Banner} from '../../components/Banner';
-import {Card} from '../../components/Card';
-import {IconButton} from '../../components/IconButton';
-import {ListRow} from '../../components/ListRow';
-import {useDeletion} from '../../components/useDeletion';
-import {toCalendarDate} from '../../domain/calendarDate';
-import {useNavigation} from '../../helpers/navigation';
-import {formatLongDate} from '../../i18n/dates';
-import {formatByteSize, joinDetails} from '../../i18n/text';
-import {selectGround} from '../../store/grounds';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {Banner} from '../../../components/Banner';
+import {Card} from '../../../components/Card';
+import {IconButton} from '../../../components/IconButton';
+import {ListRow} from '../../../components/ListRow';
+import {useDeletion} from '../../../components/useDeletion';
+import {toCalendarDate} from '../../../domain/calendarDate';
+import {useNavigation} from '../../../helpers/navigation';
+import {formatLongDate} from '../../../i18n/dates';
+import {formatByteSize, joinDetails} from '../../../i18n/text';
+import {selectGround} from '../../../store/grounds';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {
   deleteTileAreas,
   selectReadyArea,
   selectUnfinishedArea,
-} from '../../store/tileAreas';
-import {selectToday} from '../../store/time';
-import {downloadMessages as messages} from './messages';
-import {mapDownloadScreen} from './screens';
+} from '../../../store/tileAreas';
+import {selectToday} from '../../../store/time';
+import {downloadMessages as messages} from '../messages';
+import {mapDownloadScreen} from '../screens';
+import {useMapStatus} from '../useMapStatus';
 import {UnfinishedArea} from './UnfinishedArea';
-import {useMapStatus} from './useMapStatus';
 
 /** A ground's stored area, its unfinished download, or both. */
 export function TileAreaCard({groundId}: {groundId: string}): ReactElement {

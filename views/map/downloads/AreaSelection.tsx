@@ -1,27 +1,27 @@
 import {type ReactElement, useState} from 'react';
 import {useIntl} from 'react-intl';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {Header} from '../../components/Header';
-import {GroundMapView} from '../../components/map/GroundMapView';
-import {mapColors} from '../../components/map/mapColors';
-import {Screen} from '../../components/Screen';
-import type {BoundingBox} from '../../domain/geo/coordinates';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {Header} from '../../../components/Header';
+import {GroundMapView} from '../../../components/map/GroundMapView';
+import {mapColors} from '../../../components/map/mapColors';
+import {Screen} from '../../../components/Screen';
+import type {BoundingBox} from '../../../domain/geo/coordinates';
 import {
   CORNERS,
   getCornerPosition,
   moveCorner,
-} from '../../domain/geo/downloadPlan';
-import type {Ground} from '../../domain/grounds/ground';
-import {useNavigation} from '../../helpers/navigation';
-import {formatByteSize} from '../../i18n/text';
-import type {MapMarker} from '../../services/map';
-import {useAppSelector} from '../../store/hooks';
-import {selectReadyArea, selectUnfinishedArea} from '../../store/tileAreas';
+} from '../../../domain/geo/downloadPlan';
+import type {Ground} from '../../../domain/grounds/ground';
+import {useNavigation} from '../../../helpers/navigation';
+import {formatByteSize} from '../../../i18n/text';
+import type {MapMarker} from '../../../services/map';
+import {useAppSelector} from '../../../store/hooks';
+import {selectReadyArea, selectUnfinishedArea} from '../../../store/tileAreas';
+import {MapHint} from '../MapHint';
+import {MapPanel} from '../MapPanel';
+import {downloadMessages as messages} from '../messages';
 import {DownloadOffer} from './DownloadOffer';
-import {MapHint} from './MapHint';
-import {MapPanel} from './MapPanel';
-import {downloadMessages as messages} from './messages';
 import {UnfinishedArea} from './UnfinishedArea';
 
 const HINT_PADDING = {top: 60, bottom: 0};
@@ -66,13 +66,23 @@ export function AreaSelection({ground, presetBounds}: Props): ReactElement {
 
   function renderPanel(): ReactElement {
     if (unfinishedArea) {
-      return <UnfinishedArea area={unfinishedArea} />;
+      return (
+        <MapPanel>
+          <UnfinishedArea area={unfinishedArea} />
+        </MapPanel>
+      );
     }
     if (!completedArea) {
       return <DownloadOffer groundId={ground.id} bounds={shownBounds} />;
     }
     return (
-      <>
+      <MapPanel
+        action={
+          <Button
+            label={formatMessage(messages.done)}
+            onPress={navigation.close}
+          />
+        }>
         <Banner
           tone="success"
           title={formatMessage(messages.completedTitle)}
@@ -80,18 +90,14 @@ export function AreaSelection({ground, presetBounds}: Props): ReactElement {
             size: formatByteSize(completedArea.sizeBytes),
           })}
         />
-        <Button
-          label={formatMessage(messages.done)}
-          onPress={navigation.close}
-        />
-      </>
+      </MapPanel>
     );
   }
 
   return (
     <Screen
       header={<Header variant="close" title={formatMessage(messages.title)} />}
-      footer={<MapPanel>{renderPanel()}</MapPanel>}
+      footer={renderPanel()}
       isScrollable={false}>
       <GroundMapView
         ground={ground}

@@ -1,30 +1,31 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {useIsConnected} from '../../components/map/useIsConnected';
-import type {BoundingBox} from '../../domain/geo/coordinates';
+import {AppText} from '../../../components/AppText';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {useIsConnected} from '../../../components/map/useIsConnected';
+import type {BoundingBox} from '../../../domain/geo/coordinates';
 import {
   type DownloadPlan,
   getDownloadPlan,
-} from '../../domain/geo/downloadPlan';
+} from '../../../domain/geo/downloadPlan';
 import {
   estimateRegionBytes,
   MAX_TILE_AREA_BYTES,
   type TileRegion,
-} from '../../domain/geo/tiles';
-import {useAction} from '../../helpers/useAction';
-import {useIsAppActive} from '../../helpers/useIsAppActive';
-import {intl} from '../../i18n/intl';
-import {formatByteSize} from '../../i18n/text';
-import {useServices} from '../../services/context';
-import {useAppDispatch} from '../../store/hooks';
-import {startTileDownload} from '../../store/tileDownloads';
-import {DownloadBadge} from './DownloadBadge';
-import {downloadMessages as messages} from './messages';
-import {useMapStatus} from './useMapStatus';
+} from '../../../domain/geo/tiles';
+import {useAction} from '../../../helpers/useAction';
+import {useIsAppActive} from '../../../helpers/useIsAppActive';
+import {intl} from '../../../i18n/intl';
+import {formatByteSize} from '../../../i18n/text';
+import {useServices} from '../../../services/context';
+import {useAppDispatch} from '../../../store/hooks';
+import {startTileDownload} from '../../../store/tileDownloads';
+import {DownloadBadge} from '../DownloadBadge';
+import {MapPanel} from '../MapPanel';
+import {downloadMessages as messages} from '../messages';
+import {useMapStatus} from '../useMapStatus';
 
 /** Read again on return to the app, where the user may have freed space. */
 function useFreeBytes(): number | null {
@@ -86,10 +87,22 @@ export function DownloadOffer({groundId, bounds}: Props): ReactElement {
     : formatMessage(messages.offline);
   const startLabel = isDownloaded ? messages.update : messages.start;
 
+  const startButton = (
+    <Button
+      icon="cloud-download"
+      label={formatMessage(
+        exceededLimit && region ? messages.startWithLessDetail : startLabel,
+      )}
+      isDisabled={!region || !isConnected}
+      isLoading={start.isRunning}
+      onPress={() => region && start.run(region)}
+    />
+  );
+
   return (
-    <>
+    <MapPanel action={startButton}>
       <View style={styles.summary}>
-        <View>
+        <View style={styles.estimate}>
           <AppText variant="title">
             {formatMessage(messages.estimate, {
               size: formatByteSize(fullBytes),
@@ -116,16 +129,7 @@ export function DownloadOffer({groundId, bounds}: Props): ReactElement {
           message={warning}
         />
       )}
-      <Button
-        icon="cloud-download"
-        label={formatMessage(
-          exceededLimit && region ? messages.startWithLessDetail : startLabel,
-        )}
-        isDisabled={!region || !isConnected}
-        isLoading={start.isRunning}
-        onPress={() => region && start.run(region)}
-      />
-    </>
+    </MapPanel>
   );
 }
 
@@ -137,4 +141,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
+  estimate: {flexShrink: 1},
 });

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {EmptyState} from '../../components/EmptyState';
-import {downloadMessages as messages} from './messages';
+import {EmptyState} from '../../../components/EmptyState';
+import {downloadMessages as messages} from '../messages';
 
 /** For a build without a tile source. */
 export function DownloadsUnavailable(): ReactElement {

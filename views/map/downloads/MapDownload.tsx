@@ -1,20 +1,20 @@
 import {type ReactElement, useMemo} from 'react';
 import {useIntl} from 'react-intl';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Header} from '../../components/Header';
-import {Screen} from '../../components/Screen';
-import {getPresetBounds} from '../../domain/geo/downloadPlan';
-import {useNavigation} from '../../helpers/navigation';
-import {useServices} from '../../services/context';
-import {selectGround} from '../../store/grounds';
-import {useAppSelector} from '../../store/hooks';
-import {messages as groundMessages} from '../grounds/messages';
-import {groundEditScreen} from '../grounds/screens';
-import {DeletedRecordState} from '../hunts/DeletedRecordState';
+import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {Header} from '../../../components/Header';
+import {Screen} from '../../../components/Screen';
+import {getPresetBounds} from '../../../domain/geo/downloadPlan';
+import {useNavigation} from '../../../helpers/navigation';
+import {useServices} from '../../../services/context';
+import {selectGround} from '../../../store/grounds';
+import {useAppSelector} from '../../../store/hooks';
+import {messages as groundMessages} from '../../grounds/messages';
+import {groundEditScreen} from '../../grounds/screens';
+import {DeletedRecordState} from '../../hunts/DeletedRecordState';
+import {downloadMessages, messages} from '../messages';
 import {AreaSelection} from './AreaSelection';
 import {DownloadsUnavailable} from './DownloadsUnavailable';
-import {downloadMessages, messages} from './messages';
 
 export function MapDownload({groundId}: {groundId: string}): ReactElement {
   const {formatMessage} = useIntl();

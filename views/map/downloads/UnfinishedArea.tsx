@@ -1,21 +1,24 @@
 import {type ReactElement, useEffect} from 'react';
 import {useIntl} from 'react-intl';
-import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import type {TileArea} from '../../domain/geo/tileArea';
-import {MAX_TILE_AREA_BYTES} from '../../domain/geo/tiles';
-import {useIsScreenVisible} from '../../helpers/navigation';
-import {useAction} from '../../helpers/useAction';
-import {useDialogs} from '../../helpers/useDialogs';
-import {commonMessages} from '../../i18n/commonMessages';
-import {formatByteSize} from '../../i18n/text';
-import {useServices} from '../../services/context';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {deleteTileAreas, selectIsGroundDownloaded} from '../../store/tileAreas';
-import {retryTileDownload} from '../../store/tileDownloads';
+import {AppText} from '../../../components/AppText';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import type {TileArea} from '../../../domain/geo/tileArea';
+import {MAX_TILE_AREA_BYTES} from '../../../domain/geo/tiles';
+import {useIsScreenVisible} from '../../../helpers/navigation';
+import {useAction} from '../../../helpers/useAction';
+import {useDialogs} from '../../../helpers/useDialogs';
+import {commonMessages} from '../../../i18n/commonMessages';
+import {formatByteSize} from '../../../i18n/text';
+import {useServices} from '../../../services/context';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {
+  deleteTileAreas,
+  selectIsGroundDownloaded,
+} from '../../../store/tileAreas';
+import {retryTileDownload} from '../../../store/tileDownloads';
+import {downloadMessages as messages} from '../messages';
 import {DownloadProgress} from './DownloadProgress';
-import {downloadMessages as messages} from './messages';
 
 interface Props {
   area: TileArea;

@@ -1,11 +1,11 @@
 import {fireEvent} from '@testing-library/react-native';
-import {createFakeServices} from '../../dev/fakes/createFakeServices';
-import {deleteRecord, saveRecord} from '../../store/records';
-import {buildGround} from '../../test/support/builders';
-import {buildSquare} from '../../test/support/geometry';
-import {renderApp} from '../../test/support/renderApp';
-import {serveTiles} from '../../test/support/tileServer';
-import {mapDownloadScreen, tileAreasScreen} from './screens';
+import {createFakeServices} from '../../../dev/fakes/createFakeServices';
+import {deleteRecord, saveRecord} from '../../../store/records';
+import {buildGround} from '../../../test/support/builders';
+import {buildSquare} from '../../../test/support/geometry';
+import {renderApp} from '../../../test/support/renderApp';
+import {serveTiles} from '../../../test/support/tileServer';
+import {mapDownloadScreen, tileAreasScreen} from '../screens';
 
 const GROUND = buildGround();
 
