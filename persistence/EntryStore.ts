@@ -18,6 +18,9 @@ import {getVersionPhotos, type UnreadableCause} from './recordCodec';
 import type {StorageContext} from './storageContext';
 import {getRecordIds, getRecordKey, METADATA_KEYS} from './storageKeys';
 
+/** Decrypting a batch blocks the thread, which delays Inspection at launch. */
+const READ_BATCH_SIZE = 50;
+
 export interface RecordChange {
   saved: AppRecord[];
   removed: RecordReference[];
@@ -45,7 +48,7 @@ export class EntryStore {
   /** Resolves one result per reference, in the same order. */
   async read(references: RecordReference[]): Promise<EntryResult[]> {
     const results: EntryResult[] = [];
-    for (const batch of splitIntoBatches(references)) {
+    for (const batch of splitIntoBatches(references, READ_BATCH_SIZE)) {
       const texts = await this.context.keyValueStorage.getMany(
         batch.map(getRecordKey),
       );
