@@ -13,7 +13,7 @@ async function applyPage(
     changes.map(change => decryptRecord(crypto, accountKey, change)),
   );
   // Imported on demand, which keeps yup out of launch.
-  const {RECORD_SCHEMAS} = await import('../persistence/archive/recordSchemas');
+  const {RECORD_SCHEMAS} = await import('../persistence/recordSchemas');
   // An authentic record may still come from a faulty or a newer release.
   const isValid = ({recordKind, record}: RecordVersion): boolean =>
     record === null ||

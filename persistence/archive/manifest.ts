@@ -17,7 +17,7 @@ import {
   MAX_PHOTO_BYTES,
   type PhotoFile,
 } from './format';
-import {idSchema, RECORD_SCHEMAS} from './recordSchemas';
+import {idSchema, RECORD_SCHEMAS} from '../recordSchemas';
 
 const STRICT = {strict: true};
 const MAX_PATH_LENGTH = 200;

@@ -8,18 +8,19 @@ import {
   type ObjectSchema,
   string,
 } from 'yup';
-import {toLocalDate} from '../../domain/calendarDate';
-import {type Document, DOCUMENT_TYPES} from '../../domain/documents/document';
-import type {Boundary} from '../../domain/geo/coordinates';
-import type {Ground} from '../../domain/grounds/ground';
-import type {DayReport} from '../../domain/hunts/dayReport';
-import {type Hunt, HUNT_KINDS} from '../../domain/hunts/hunt';
-import type {Photo} from '../../domain/photos/photo';
-import type {RecordKind, RecordOfKind} from '../../domain/records';
-import {INTERREGIONAL, REGION_CODES} from '../../domain/regions';
+import {toLocalDate} from '../domain/calendarDate';
+import {type Document, DOCUMENT_TYPES} from '../domain/documents/document';
+import type {Boundary} from '../domain/geo/coordinates';
+import type {Ground} from '../domain/grounds/ground';
+import type {DayReport} from '../domain/hunts/dayReport';
+import {type Hunt, HUNT_KINDS} from '../domain/hunts/hunt';
+import type {Photo} from '../domain/photos/photo';
+import type {RecordKind, RecordOfKind} from '../domain/records';
+import {INTERREGIONAL, REGION_CODES} from '../domain/regions';
 
 // These schemas hold what the app needs to show and sync a record. They omit
-// the forms' rules, so that an export imports whatever those rules become.
+// the forms' rules, so that sync and import accept a record whatever those
+// rules become.
 
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const BASE64_KEY_PATTERN = /^[A-Za-z\d+/]{42}[AEIMQUYcgkosw048]=$/;
