@@ -29,7 +29,7 @@ export const messages = createMessages('grounds', {
 });
 
 export const boundaryMessages = createMessages('groundBoundary', {
-  title: 'Límite del coto',
+  title: 'Límite',
   vertex: 'Punto {number}',
   zoomHint: 'Acerca el mapa hasta ver tu coto.',
   offlineHint: 'Sin cobertura no se ve el terreno. Guíate por tu posición.',

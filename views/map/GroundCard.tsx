@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {useIsConnected} from '../../components/map/useIsConnected';
 import {Touchable} from '../../components/Touchable';
+import {useHasLargeText} from '../../components/useHasLargeText';
 import type {MapSubject} from '../../domain/geo/mapSubject';
 import {useIsCompact} from '../../helpers/useIsCompact';
 import {DownloadBadge} from './DownloadBadge';
@@ -29,6 +30,7 @@ export const GroundCard = memo(function GroundCardView({
   const {formatMessage} = useIntl();
   const overlayStyles = useOverlayStyles();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const isConnected = useIsConnected();
   const status = useMapStatus(ground?.id);
   const name = ground?.name ?? hunt?.title ?? '';
@@ -71,7 +73,11 @@ export const GroundCard = memo(function GroundCardView({
             variant="caption"
             color="warning"
             maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
-            {formatMessage(messages.offlineNotice)}
+            {formatMessage(
+              hasLargeText
+                ? messages.shortOfflineNotice
+                : messages.offlineNotice,
+            )}
           </AppText>
         </View>
       )}

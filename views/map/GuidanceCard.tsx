@@ -40,6 +40,11 @@ function getGuidance(
   if (!target) {
     return {
       icon: hasTargets ? 'aim' : 'plus',
+      // As tall as with a course, so the card does not grow over the chosen stand.
+      label:
+        hasTargets && position
+          ? intl.formatMessage(messages.targetsTitle)
+          : undefined,
       headline: intl.formatMessage(
         hasTargets ? messages.chooseTarget : messages.addStands,
       ),

@@ -12,6 +12,7 @@ export const messages = createMessages('map', {
   huntWithoutGround: 'Cacería sin coto',
   offlineNotice:
     'Mapa sin descargar: sin cobertura no se ve el terreno, pero el GPS te guía igual.',
+  shortOfflineNotice: 'Sin cobertura te guía el GPS.',
   download: 'Descargar el mapa',
   showAll: 'Ver todo',
 
@@ -36,8 +37,7 @@ export const messages = createMessages('map', {
   accuracy: 'precisión {distance}',
 
   pinHint: 'Mueve el mapa hasta que la punta señale el sitio.',
-  pinOfflineHint:
-    'Sin cobertura no se ve el terreno, pero puedes marcar donde estás.',
+  pinOfflineHint: 'Sin cobertura no se ve el terreno. Marca donde estás.',
   markHere: 'Marcar aquí',
   markHereHint: 'Donde estás ahora · precisión {distance}',
   usePin: 'Usar este punto',

@@ -7,6 +7,7 @@ import {PositionButton} from '../../../components/map/PositionButton';
 import {useHasTerrain} from '../../../components/map/useHasTerrain';
 import type {MapController} from '../../../components/map/useMapCamera';
 import {usePosition} from '../../../components/map/usePosition';
+import {useHasLargeText} from '../../../components/useHasLargeText';
 import {MAX_BOUNDARY_POINTS} from '../../../domain/geo/combineBoundaries';
 import type {LatLng} from '../../../domain/geo/coordinates';
 import {type Camera, getVisibleBounds} from '../../../domain/geo/viewport';
@@ -28,6 +29,7 @@ const MIN_DRAWING_ZOOM = 10;
 const ZOOM_STEP = 3;
 
 const HINT_PADDING: MapPadding = {top: 48, bottom: 0};
+const LARGE_HINT_PADDING: MapPadding = {top: 88, bottom: 0};
 
 interface Props extends Pick<GeometryEditorProps, 'ground'> {
   editor: BoundaryEditor;
@@ -38,6 +40,7 @@ export function BoundaryMap({ground, editor}: Props): ReactElement {
   const {formatMessage} = useIntl();
   const dialogs = useDialogs();
   const windowSize = useWindowDimensions();
+  const padding = useHasLargeText() ? LARGE_HINT_PADDING : HINT_PADDING;
   const mapRef = useRef<MapController>(null);
   const [camera, setCamera] = useState<Camera | null>(null);
   const {position} = usePosition();
@@ -106,7 +109,7 @@ export function BoundaryMap({ground, editor}: Props): ReactElement {
     <GroundMapView
       ref={mapRef}
       ground={{...ground, boundary}}
-      padding={HINT_PADDING}
+      padding={padding}
       position={position}
       lines={editor.incompleteRings
         .filter(points => points.length > 1)
