@@ -1,9 +1,10 @@
 import type {Position} from 'geojson';
 import {getCrossProduct} from './polygon';
 
-// Sampling takes linear time, where a polygon union is quadratic on a GPS track
-// that crosses itself.
-const SCANLINE_COUNT = 1000;
+// Sampling takes bounded time, where a polygon union is quadratic on a GPS
+// track that crosses itself.
+const MAX_SCANLINE_COUNT = 1000;
+const MAX_CROSSING_COUNT = 50_000;
 
 interface Crossing {
   lng: number;
@@ -22,14 +23,33 @@ function getOrientation(ring: Position[]): number {
   return Math.sign(signedArea);
 }
 
+/** Fewer when the rings go north and south many times within `heightDegrees`. */
+function getScanlineCount(
+  parts: Position[][][],
+  heightDegrees: number,
+): number {
+  const travelDegrees = parts
+    .flat()
+    .flatMap(ring =>
+      ring.slice(1).map((end, index) => Math.abs(end[1] - ring[index][1])),
+    )
+    .reduce((sum, degrees) => sum + degrees, 0);
+  const affordableCount =
+    travelDegrees > 0
+      ? Math.ceil((MAX_CROSSING_COUNT * heightDegrees) / travelDegrees)
+      : 0;
+  return Math.min(MAX_SCANLINE_COUNT, affordableCount);
+}
+
 /** Where the edges cross evenly spaced parallels, one list for each parallel. */
 function getScanlines(parts: Position[][][]): Crossing[][] {
   const latitudes = parts.flat(2).map(position => position[1]);
   const south = latitudes.reduce((min, lat) => Math.min(min, lat), Infinity);
   const north = latitudes.reduce((max, lat) => Math.max(max, lat), -Infinity);
+  const scanlineCount = getScanlineCount(parts, north - south);
   const toScanlineIndex = (lat: number): number =>
-    ((lat - south) / (north - south)) * SCANLINE_COUNT - 0.5;
-  const scanlines = Array.from({length: SCANLINE_COUNT}, (): Crossing[] => []);
+    ((lat - south) / (north - south)) * scanlineCount - 0.5;
+  const scanlines = Array.from({length: scanlineCount}, (): Crossing[] => []);
 
   function addEdge(start: Position, end: Position, direction: number): void {
     const startIndex = toScanlineIndex(start[1]);
