@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useNavigation} from '../helpers/navigation';
 import {type ColorName, MIN_TOUCH_SIZE, SCREEN_MARGIN} from '../helpers/theme';
 import {commonMessages} from '../i18n/commonMessages';
@@ -9,6 +9,9 @@ import {IconButton} from './IconButton';
 import {Touchable} from './Touchable';
 
 const MAX_FONT_SCALE = 1.4;
+
+/** Keeps a one-word tab title and its action on a 320-point screen. */
+const MAX_TAB_FONT_SCALE = 1.15;
 
 interface Props {
   title: string;
@@ -31,6 +34,7 @@ export function Header({
 }: Props): ReactElement {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
 
   if (variant === 'tab') {
     return (
@@ -39,6 +43,7 @@ export function Header({
           role="heading"
           variant="display"
           color={color}
+          maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
           style={styles.tabTitle}>
           {title}
         </AppText>
@@ -46,7 +51,10 @@ export function Header({
       </View>
     );
   }
-  const sideStyle = [styles.side, Boolean(action) && styles.wideSide];
+  const sideStyle = [
+    styles.side,
+    Boolean(action) && fontScale <= 1 && styles.wideSide,
+  ];
   return (
     <View style={styles.bar}>
       <View style={sideStyle}>
@@ -112,8 +120,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: 4,
   },
-  side: {flexGrow: 1, flexShrink: 0, flexBasis: MIN_TOUCH_SIZE},
-  // Both sides widen with an action, which keeps the title centred.
+  side: {flexGrow: 1, flexShrink: 0, minWidth: MIN_TOUCH_SIZE},
+  // Keeps the title centred beside an action. Large text needs the room instead.
   wideSide: {flexBasis: 92},
   trailingSide: {alignItems: 'flex-end'},
   barTitle: {flexShrink: 1},

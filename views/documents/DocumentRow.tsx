@@ -1,10 +1,11 @@
 import {memo, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {DOCUMENT_TYPE_ICONS} from '../../components/documentAppearance';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
+import {useHasLargeText} from '../../components/useHasLargeText';
 import type {Document} from '../../domain/documents/document';
 import {useNavigation} from '../../helpers/navigation';
 import {createUseStyles} from '../../helpers/styles';
@@ -15,9 +16,6 @@ import {describeValidity} from './describeValidity';
 import {DocumentThumbnail} from './DocumentThumbnail';
 import {messages} from './messages';
 import {documentDetailScreen} from './screens';
-
-/** With less room for the text, a region's name would break mid-word. */
-const MIN_WIDTH_FOR_THUMBNAIL = 200;
 
 /** The section already names the type, so the row prefers what tells it apart. */
 function getRowTitle(document: Document): string {
@@ -35,7 +33,7 @@ export const DocumentRow = memo(function DocumentRowContent({
   const styles = useStyles();
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
-  const {width, fontScale} = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const {id, type, number, photos} = document;
   const {tone, label, detail} = describeValidity(
     document,
@@ -55,7 +53,7 @@ export const DocumentRow = memo(function DocumentRowContent({
     );
   return (
     <ListRow
-      leading={width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && thumbnail}
+      leading={!hasLargeText && thumbnail}
       title={getRowTitle(document)}
       subtitle={
         detail ?? (number && formatMessage(messages.shortNumber, {number}))

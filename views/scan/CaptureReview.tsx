@@ -57,13 +57,9 @@ export function CaptureReview({
     });
   }
 
+  // `onAddBack` comes first, so that its double tap misses the camera's shutter.
   const footer = (
     <>
-      <Button
-        label={formatMessage(messages.usePhoto)}
-        isLoading={rotation.isRunning}
-        onPress={onAccept}
-      />
       {onAddBack && (
         <Button
           variant="secondary"
@@ -73,6 +69,11 @@ export function CaptureReview({
           onPress={onAddBack}
         />
       )}
+      <Button
+        label={formatMessage(messages.usePhoto)}
+        isLoading={rotation.isRunning}
+        onPress={onAccept}
+      />
     </>
   );
   return (

@@ -99,11 +99,6 @@ export function DocumentScanner({
           label={formatMessage(messages.useLibrary)}
           onPress={() => importFromLibrary(request)}
         />
-        <Button
-          variant="secondary"
-          label={formatMessage(messages.useFile)}
-          onPress={() => importFile(request)}
-        />
         {(front || offersManualEntry) && (
           <Button
             variant="secondary"
@@ -113,6 +108,11 @@ export function DocumentScanner({
             onPress={() => finish([])}
           />
         )}
+        <Button
+          variant="secondary"
+          label={formatMessage(messages.useFile)}
+          onPress={() => importFile(request)}
+        />
       </CameraFallback>
     );
   }
