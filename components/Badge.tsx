@@ -28,7 +28,11 @@ export function Badge({
   return (
     <View style={[styles.badge, {backgroundColor: colors[`${tone}Container`]}]}>
       {icon && <Icon name={icon} size={15} color={tone} />}
-      <AppText variant="captionBold" color={tone} style={styles.label}>
+      <AppText
+        variant="captionBold"
+        color={tone}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}>
         {label}
       </AppText>
     </View>

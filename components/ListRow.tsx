@@ -5,6 +5,7 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconTile} from './IconTile';
 import {Touchable} from './Touchable';
+import {useHasLargeText} from '../helpers/useHasLargeText';
 
 interface Props
   extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
@@ -39,11 +40,12 @@ export function ListRow({
   ...accessibilityProps
 }: Props): ReactElement {
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const hasChevron =
     onPress && trailing === undefined && !badge && !isDestructive;
   const content = (
     <>
-      {icon ? (
+      {icon && !hasLargeText ? (
         <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} />
       ) : (
         leading

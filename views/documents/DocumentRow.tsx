@@ -5,7 +5,7 @@ import {Badge} from '../../components/Badge';
 import {DOCUMENT_TYPE_ICONS} from '../../components/documentAppearance';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {useHasLargeText} from '../../components/useHasLargeText';
+import {useHasLargeText} from '../../helpers/useHasLargeText';
 import type {Document} from '../../domain/documents/document';
 import {useNavigation} from '../../helpers/navigation';
 import {createUseStyles} from '../../helpers/styles';

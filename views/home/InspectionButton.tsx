@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
+import {useHasLargeText} from '../../helpers/useHasLargeText';
 import {createUseStyles} from '../../helpers/styles';
 import {useIsCompact} from '../../helpers/useIsCompact';
 import {selectDocumentCount} from '../../store/documents';
@@ -15,15 +16,18 @@ export function InspectionButton(): ReactElement {
   const styles = useStyles();
   const {formatMessage} = useIntl();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const count = useAppSelector(selectDocumentCount);
   const openInspection = useOpenInspection();
   return (
     <Touchable onPress={openInspection} style={styles.button}>
-      <Icon
-        name="safety-certificate-filled"
-        size={isCompact ? 40 : 50}
-        color="onAccent"
-      />
+      {!hasLargeText && (
+        <Icon
+          name="safety-certificate-filled"
+          size={isCompact ? 40 : 50}
+          color="onAccent"
+        />
+      )}
       <View style={styles.text}>
         <AppText
           variant="display"

@@ -6,7 +6,7 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Touchable} from '../../components/Touchable';
-import {useHasLargeText} from '../../components/useHasLargeText';
+import {useHasLargeText} from '../../helpers/useHasLargeText';
 import type {Hunt} from '../../domain/hunts/hunt';
 import {useNavigation} from '../../helpers/navigation';
 import {createUseStyles} from '../../helpers/styles';

@@ -5,7 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {useIsConnected} from '../../components/map/useIsConnected';
 import {Touchable} from '../../components/Touchable';
-import {useHasLargeText} from '../../components/useHasLargeText';
+import {useHasLargeText} from '../../helpers/useHasLargeText';
 import type {MapSubject} from '../../domain/geo/mapSubject';
 import {useIsCompact} from '../../helpers/useIsCompact';
 import {DownloadBadge} from './DownloadBadge';

@@ -3,7 +3,7 @@ import {AppError} from '../../../domain/errors';
 import type {FileStore} from '../../../services/storage';
 
 /** A file is stored in chunks, so `append` and `readRange` touch only a part. */
-const MAX_CHUNK_BYTES = 1024 * 1024;
+const MAX_CHUNK_BYTES = 128 * 1024;
 
 type ChunkKey = [path: string, endOffset: number];
 

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import type {IconName} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
-import {useHasLargeText} from '../../../components/useHasLargeText';
+import {useHasLargeText} from '../../../helpers/useHasLargeText';
 import {removeVertex} from '../../../domain/grounds/boundaryDraft';
 import {boundaryMessages, messages} from '../messages';
 import type {BoundaryEditor} from './useBoundaryDraft';

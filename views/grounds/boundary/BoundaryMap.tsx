@@ -7,7 +7,7 @@ import {PositionButton} from '../../../components/map/PositionButton';
 import {useHasTerrain} from '../../../components/map/useHasTerrain';
 import type {MapController} from '../../../components/map/useMapCamera';
 import {usePosition} from '../../../components/map/usePosition';
-import {useHasLargeText} from '../../../components/useHasLargeText';
+import {useHasLargeText} from '../../../helpers/useHasLargeText';
 import {MAX_BOUNDARY_POINTS} from '../../../domain/geo/combineBoundaries';
 import type {LatLng} from '../../../domain/geo/coordinates';
 import {type Camera, getVisibleBounds} from '../../../domain/geo/viewport';

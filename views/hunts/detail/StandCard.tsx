@@ -5,7 +5,7 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {Touchable} from '../../../components/Touchable';
-import {useHasLargeText} from '../../../components/useHasLargeText';
+import {useHasLargeText} from '../../../helpers/useHasLargeText';
 import {getHuntStandPosition} from '../../../domain/geo/huntStand';
 import type {Ground} from '../../../domain/grounds/ground';
 import type {Hunt} from '../../../domain/hunts/hunt';

@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet} from 'react-native';
 import {ListRow} from '../../../components/ListRow';
-import {useHasLargeText} from '../../../components/useHasLargeText';
+import {useHasLargeText} from '../../../helpers/useHasLargeText';
 import type {Hunt} from '../../../domain/hunts/hunt';
 import {useNavigation} from '../../../helpers/navigation';
 import {formatSpeciesList} from '../../../i18n/species';
