@@ -103,6 +103,15 @@ export function HeaderAction({
   );
 }
 
+/** The round "+" of a tab's header. */
+export function HeaderAddButton(
+  props: Pick<HeaderActionProps, 'label' | 'onPress'>,
+): ReactElement {
+  return (
+    <IconButton icon="plus" color="onPrimary" background="primary" {...props} />
+  );
+}
+
 const styles = StyleSheet.create({
   tabHeader: {
     minHeight: 68,

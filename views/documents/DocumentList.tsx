@@ -4,8 +4,7 @@ import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {Header} from '../../components/Header';
-import {IconButton} from '../../components/IconButton';
+import {Header, HeaderAddButton} from '../../components/Header';
 import {RecordsGate} from '../../components/RecordsGate';
 import {Screen} from '../../components/Screen';
 import {FREE_DOCUMENT_LIMIT} from '../../domain/plans/plan';
@@ -70,11 +69,8 @@ export function DocumentList(): ReactElement {
       variant="tab"
       title={formatMessage(messages.listTitle)}
       action={
-        <IconButton
-          icon="plus"
+        <HeaderAddButton
           label={formatMessage(messages.add)}
-          color="onPrimary"
-          background="primary"
           onPress={addDocument}
         />
       }

@@ -4,8 +4,7 @@ import {FlatList, ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {CardSegment} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
-import {Header} from '../../../components/Header';
-import {IconButton} from '../../../components/IconButton';
+import {Header, HeaderAddButton} from '../../../components/Header';
 import {RecordsGate} from '../../../components/RecordsGate';
 import {Screen} from '../../../components/Screen';
 import {SectionTitle} from '../../../components/SectionTitle';
@@ -112,11 +111,8 @@ export function HuntList(): ReactElement {
           variant="tab"
           title={formatMessage(messages.listTitle)}
           action={
-            <IconButton
-              icon="plus"
+            <HeaderAddButton
               label={formatMessage(messages.newTitle)}
-              color="onPrimary"
-              background="primary"
               onPress={addHunt}
             />
           }
