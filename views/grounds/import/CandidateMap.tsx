@@ -67,14 +67,12 @@ export function CandidateMap({
   );
   const highlights = useMemo(
     () =>
-      [...selectedIndexes]
-        .slice(0, MAX_DRAWN_CANDIDATES)
-        .map(index =>
-          toMapPolygon(candidates[index], {
-            fillColor: HIGHLIGHT_FILL,
-            id: `highlight-${index}`,
-          }),
-        ),
+      [...selectedIndexes].slice(0, MAX_DRAWN_CANDIDATES).map(index =>
+        toMapPolygon(candidates[index], {
+          fillColor: HIGHLIGHT_FILL,
+          id: `highlight-${index}`,
+        }),
+      ),
     [candidates, selectedIndexes],
   );
   const hasChoices = candidates.length > 1;
