@@ -91,7 +91,7 @@ test('library import', async ({openApp, captureScreen}) => {
 test('day report camera', async ({openApp, captureScreen}) => {
   const app = await openApp({sampleData: true, cameraSubject: 'landscape'});
   await app.selectTab('Cacerías');
-  await pressButtons(app, /Batida Los Quejigos/, 'Escribir parte');
+  await pressButtons(app, 'Escribir parte');
   await pressButtons(app, 'Añadir fotos', 'Hacer una foto', 'Hacer la foto');
   await expect(getButton(app, 'Listo')).toBeVisible();
   await captureScreen('scan-photo-camera');
