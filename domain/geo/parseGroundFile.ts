@@ -30,8 +30,11 @@ function readDocument(
     readGeoJson(text, builder);
   } else if (text.startsWith('<')) {
     const root = parseXml(text, ['gpx', ...KML_ROOT_TAGS], counter);
-    const readRoot = getTagName(root) === 'gpx' ? readGpx : readKml;
-    readRoot(root, builder);
+    if (getTagName(root) === 'gpx') {
+      readGpx(root, builder, counter);
+    } else {
+      readKml(root, builder);
+    }
   } else {
     throw new GroundFileError('unknownFormat', 'document is not JSON or XML');
   }

@@ -38,6 +38,20 @@ describe('GPX boundaries', () => {
     expect(boundaries).toEqual([TRIANGLE]);
   });
 
+  it('reads every point of a long segment with commented-out points', () => {
+    const points = Array.from(
+      {length: 2500},
+      (_, index) =>
+        `<trkpt lat="${39 + index / 1e4}" lon="${
+          -4 + (index % 2) / 1e4
+        }"/><!-- <trkpt lat="0" lon="0"/> -->`,
+    );
+
+    const {boundaries} = parseText(buildGpx(buildTrack(points.join(''))));
+
+    expect(boundaries[0].coordinates[0]).toHaveLength(2501);
+  });
+
   it('returns one boundary for each track', () => {
     const {boundaries} = parseText(
       buildGpx(buildTrack(FIRST_POINTS + LAST_POINT).repeat(2)),

@@ -16,6 +16,7 @@ const SENTINEL_TAG = 'end-of-input';
 // These hold the bulk of a file, or unescaped HTML. They are kept as raw text.
 const RAW_TAGS = [
   'coordinates',
+  'trkseg',
   'trkpt',
   'rtept',
   'description',
