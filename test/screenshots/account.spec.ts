@@ -54,6 +54,10 @@ test('account', async ({openApp, captureScreen}) => {
   await app.screen.getByRole('button', {name: /Copia cifrada/}).click();
   await expect(app.screen.getByText('Tu cuenta')).toBeVisible();
   await captureScreen('account');
+  await app.screen.getByRole('button', {name: /Cambiar la frase/}).click();
+  await expect(app.screen.getByText('Elige una frase nueva')).toBeVisible();
+  await captureScreen('account-change-passphrase');
+  await app.pressBack();
   await setSyncState(app, {...UP_TO_DATE, status: 'offline', pendingCount: 3});
   await captureScreen('account-offline');
   await setSyncState(app, {

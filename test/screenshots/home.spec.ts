@@ -53,3 +53,22 @@ test('recovery', async ({openApp, captureScreen}) => {
   ).toBeVisible();
   await captureScreen('recovery');
 });
+
+test('date sheet and screen error', async ({openApp, captureScreen}) => {
+  const app = await openApp();
+  await app.screen.getByRole('button', {name: /Apunta la próxima/}).click();
+  await app.screen.getByRole('button', {name: /^Fecha/}).click();
+  await captureScreen('date-sheet');
+  await app.pressBack();
+  await app.pressBack();
+  await app.evaluate(({services}) => {
+    Object.defineProperty(services.system, 'appVersion', {
+      get() {
+        throw new Error('Injected rendering failure');
+      },
+    });
+  });
+  await app.selectTab('Ajustes');
+  await expect(app.screen.getByText('Esta pantalla ha fallado')).toBeVisible();
+  await captureScreen('screen-error');
+});

@@ -51,3 +51,18 @@ test('paywall', async ({openApp, captureScreen}) => {
   await pressButton('Probar 7 días gratis');
   await captureScreen('paywall-active');
 });
+
+test('licence text and loading prices', async ({openApp, captureScreen}) => {
+  const app = await openApp();
+  await app.evaluate(({services}) => {
+    services.billing.getProducts = () => new Promise(() => {});
+  });
+  await app.screen.getByRole('button', {name: /Plan gratuito/}).click();
+  await expect(app.screen.getByText('Consultando los precios…')).toBeVisible();
+  await captureScreen('paywall-loading');
+  await app.pressBack();
+  await app.selectTab('Ajustes');
+  await app.screen.getByRole('button', {name: /Licencias/}).click();
+  await app.screen.getByRole('button', {name: /Bitter/}).click();
+  await captureScreen('settings-licence-text');
+});

@@ -32,7 +32,7 @@ export function DatePicker({
 
   // The input is uncontrolled, because a half-typed date has no value to render.
   return (
-    <div className="date-picker" style={{colorScheme}}>
+    <div className="date-picker" data-scheme={colorScheme}>
       <span aria-hidden>{FORMATS[mode].format(value)}</span>
       <input
         type={mode}

@@ -59,10 +59,16 @@
 .date-picker {
   display: grid;
   align-self: stretch;
-  margin: 24px 0;
+  margin: 24px 16px;
   color: light-dark(#111, #fff);
+  color-scheme: light;
   font: 22px/56px 'Figtree-SemiBold';
   text-align: center;
+}
+
+/* The build rewrites light-dark(), which then ignores an inline color-scheme. */
+.date-picker[data-scheme='dark'] {
+  color-scheme: dark;
 }
 
 .date-picker > * {
